@@ -1,0 +1,53 @@
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Database } from "@/db/client";
+
+/** Binds `values` as one array parameter of the type of `column`. */
+export function bindArray(column: PgColumn, values: readonly unknown[]): SQL {
+  const driverValues = values.map((value) =>
+    value === null || value === undefined ? null : column.mapToDriverValue(value),
+  );
+  return sql`${sql.param(driverValues)}::${sql.raw(column.getSQLType())}[]`;
+}
+
+/** Like Drizzle's `inArray`, without its limit of 65,535 values. */
+export function matchAny(column: PgColumn, values: readonly unknown[]): SQL {
+  return sql`${column} = any(${bindArray(column, values)})`;
+}
+
+function joinColumnNames(columns: PgColumn[], prefix = ""): SQL {
+  return sql.raw(columns.map((column) => `${prefix}"${column.name}"`).join(", "));
+}
+
+/**
+ * Inserts any number of rows with one array parameter per column; Drizzle's `values()` binds one
+ * parameter per cell. Columns with a database default take that default. A row that conflicts on
+ * `conflictColumns` replaces the stored row.
+ */
+export async function insertRows<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: Table["$inferInsert"][],
+  conflictColumns?: PgColumn[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const fields = Object.entries<PgColumn>(getTableColumns(table)).filter(
+    ([, column]) => !column.hasDefault,
+  );
+  const columns = fields.map(([, column]) => column);
+  const arrays = fields.map(([field, column]) =>
+    bindArray(
+      column,
+      rows.map((row: Record<string, unknown>) => row[field]),
+    ),
+  );
+  const statement = sql`
+    insert into ${table} (${joinColumnNames(columns)})
+    select * from unnest(${sql.join(arrays, sql`, `)})`;
+  if (conflictColumns) {
+    statement.append(sql`
+      on conflict (${joinColumnNames(conflictColumns)}) do update
+      set (${joinColumnNames(columns)}) = (${joinColumnNames(columns, "excluded.")})`);
+  }
+  await db.execute(statement);
+}

@@ -1,0 +1,7 @@
+export * from "./alerts";
+export * from "./annotations";
+export * from "./buoys";
+export * from "./imports";
+export * from "./readings";
+export * from "./settings";
+export * from "./sources";
