@@ -1,0 +1,50 @@
+import { etag } from "hono/etag";
+import {
+  createBuoy,
+  deleteBuoy,
+  listBuoys,
+  listSystemStarts,
+  setArchiveTime,
+  updateBuoy,
+} from "@/buoys/queries";
+import {
+  archiveBuoyRoute,
+  createBuoyRoute,
+  deleteBuoyRoute,
+  listBuoysRoute,
+  listSystemStartsRoute,
+  updateBuoyRoute,
+} from "@/buoys/routes";
+import type { ServerContext } from "@/context";
+import { createRouter } from "@/http/router";
+
+export function createBuoysRouter(context: ServerContext) {
+  const { db, getNow, wakeSyncScheduler, wakeAlertScheduler } = context;
+  const router = createRouter();
+  router.get(listBuoysRoute.path, etag());
+  return router
+    .openapi(listBuoysRoute, async (c) => c.json(await listBuoys(db), 200))
+    .openapi(createBuoyRoute, async (c) => {
+      const buoy = await createBuoy(db, c.req.valid("json"));
+      wakeSyncScheduler();
+      return c.json(buoy, 201);
+    })
+    .openapi(updateBuoyRoute, async (c) => {
+      const buoy = await updateBuoy(db, c.req.valid("param").id, c.req.valid("json"));
+      wakeSyncScheduler();
+      return c.json(buoy, 200);
+    })
+    .openapi(deleteBuoyRoute, async (c) => {
+      await deleteBuoy(db, c.req.valid("param").id);
+      return c.body(null, 204);
+    })
+    .openapi(archiveBuoyRoute, async (c) => {
+      const archivedAt = c.req.valid("json").isArchived ? getNow() : null;
+      const buoy = await setArchiveTime(db, c.req.valid("param").id, archivedAt);
+      wakeAlertScheduler();
+      return c.json(buoy, 200);
+    })
+    .openapi(listSystemStartsRoute, async (c) =>
+      c.json(await listSystemStarts(db, c.req.valid("param").id), 200),
+    );
+}

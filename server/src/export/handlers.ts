@@ -1,0 +1,35 @@
+import { pipeline, Readable } from "node:stream";
+import { constants, createGzip } from "node:zlib";
+import { noop } from "es-toolkit";
+import { accepts } from "hono/accepts";
+import type { ServerContext } from "@/context";
+import { openCopyStream } from "@/export/copyStream";
+import { buildCopyStatement, getExportSummary } from "@/export/queries";
+import { exportCsvRoute, getExportSummaryRoute } from "@/export/routes";
+import { createRouter } from "@/http/router";
+
+/** The default level of Hono's `compress` is slower than COPY. Errors reach the returned stream. */
+function compressFast(stream: Readable): Readable {
+  return pipeline(stream, createGzip({ level: constants.Z_BEST_SPEED }), noop);
+}
+
+export function createExportRouter({ db, exportPool }: ServerContext) {
+  return createRouter()
+    .openapi(getExportSummaryRoute, async (c) =>
+      c.json(await getExportSummary(db, c.req.valid("query")), 200),
+    )
+    .openapi(exportCsvRoute, async (c) => {
+      const copyStatement = await buildCopyStatement(db, c.req.valid("query"));
+      c.header("Content-Type", "text/csv; charset=utf-8");
+      c.header("Content-Disposition", 'attachment; filename="neritic-export.csv"');
+      // Hono answers HEAD by discarding the body of GET unread, which would leak the connection.
+      if (c.req.method === "HEAD") return c.body(null);
+
+      let stream = await openCopyStream(exportPool, copyStatement);
+      if (accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "" })) {
+        c.header("Content-Encoding", "gzip");
+        stream = compressFast(stream);
+      }
+      return c.body(Readable.toWeb(stream) as ReadableStream);
+    });
+}

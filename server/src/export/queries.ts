@@ -1,0 +1,68 @@
+import { and, between, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { PgDialect, type PgColumn } from "drizzle-orm/pg-core";
+import { listExclusions, matchExcluded } from "@/annotations/exclusions";
+import { getBuoyRow } from "@/buoys/queries";
+import type { Database } from "@/db/client";
+import { buoys, readings, type AnnotationRow } from "@/db/schema";
+import type { ExportQuery } from "@/export/routes";
+import { COLUMNS, type ColumnName } from "@/parameters";
+
+/** ISO 8601 in UTC, with milliseconds only where they are not zero. */
+const TIMESTAMP_CELL = sql`replace(
+  to_char(${readings.ts} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), '.000Z', 'Z')`;
+
+/** Prefixes an apostrophe to text that a spreadsheet would run as a formula, except numbers. */
+function escapeFormula(column: PgColumn): SQL {
+  return sql`case
+    when left(${column}, 1) in ('=', '+', '-', '@') and ${column} !~ '^-[0-9]+([.][0-9]+)?$'
+    then '''' || ${column}
+    else ${column}
+  end`;
+}
+
+function buildValueCell(name: ColumnName, exclusions: AnnotationRow[]): SQL {
+  const column = readings[COLUMNS[name].field];
+  const value = name === "health" ? escapeFormula(column) : sql`${column}`;
+  const isExcluded = matchExcluded(exclusions, name);
+  const cell = isExcluded ? sql`case when ${isExcluded} then null else ${value} end` : value;
+  return sql`${cell} as ${sql.identifier(name)}`;
+}
+
+async function loadSelection(db: Database, query: ExportQuery) {
+  const buoyId = query.buoy === "all" ? undefined : (await getBuoyRow(db, query.buoy)).id;
+  // Naming every buoy lets PostgreSQL use the primary key for the time range.
+  const selectedBuoys = await db
+    .select({ id: buoys.id })
+    .from(buoys)
+    .where(buoyId ? eq(buoys.id, buoyId) : undefined);
+  const buoyIds = selectedBuoys.map((buoy) => buoy.id);
+  return {
+    isSelected: and(inArray(readings.buoyId, buoyIds), between(readings.ts, query.from, query.to)),
+    exclusions: await listExclusions(db, query, buoyId),
+  };
+}
+
+export async function getExportSummary(db: Database, query: ExportQuery) {
+  const { isSelected, exclusions } = await loadSelection(db, query);
+  return {
+    rowCount: await db.$count(readings, isSelected),
+    hasExclusions: query.params.some((name) => matchExcluded(exclusions, name) !== undefined),
+  };
+}
+
+/** COPY takes no bind parameters. The inlined values are UUIDs and dates, never user text. */
+export async function buildCopyStatement(db: Database, query: ExportQuery): Promise<string> {
+  const { isSelected, exclusions } = await loadSelection(db, query);
+  const valueCells = query.params.map((name) =>
+    buildValueCell(name, query.applyExclusions ? exclusions : []),
+  );
+  const statement = sql`
+    copy (
+      select ${TIMESTAMP_CELL} as timestamp, ${escapeFormula(buoys.code)} as buoy_code,
+        ${sql.join(valueCells, sql`, `)}
+      from ${readings} join ${buoys} on ${eq(buoys.id, readings.buoyId)}
+      where ${isSelected}
+      order by ${readings.ts}, ${buoys.code} collate "C"
+    ) to stdout with (format csv, header)`;
+  return new PgDialect().sqlToQuery(statement.inlineParams()).sql;
+}

@@ -1,0 +1,67 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding.js";
+import { isNumericCell } from "@/parser/cells";
+import { isEmptyLine, parseHeader, splitCells, type Header } from "@/parser/lines";
+import { sanitizeRawText, type ParseProblem } from "@/parser/result";
+import { parseRow, type Line, type ParsedRow } from "@/parser/rows";
+import type { TimestampOptions } from "@/parser/timestamps";
+
+export type ParsedFile = {
+  /** In file order, including rows that repeat a timestamp. */
+  rows: ParsedRow[];
+  skippedRows: ParseProblem[];
+  /** Set when the whole content is skipped. */
+  fileProblem?: ParseProblem;
+};
+
+function readLines(content: Uint8Array): Line[] {
+  return legacyHookDecode(content)
+    .split(/\r\n|\r|\n/)
+    .map((text, index, texts) => ({
+      text,
+      number: index + 1,
+      isTerminated: index < texts.length - 1,
+    }))
+    .filter((line) => !isEmptyLine(line.text));
+}
+
+/** A units row holds no number, and no date or time such as "02-03" or "10:20". */
+function isUnitsRow(line: Line, header: Header): boolean {
+  const cells = splitCells(line.text, header.delimiter);
+  return cells !== null && !cells.some(isNumericCell) && !/\d[-/.:]\d\d/.test(line.text);
+}
+
+function describeLine(line: Line, kind: ParseProblem["kind"]): ParseProblem {
+  return { kind, line: line.number, rawText: sanitizeRawText(line.text) };
+}
+
+/** Parses a logger's CSV file. Invalid content is reported in the result and never throws. */
+export function parseLoggerFile(content: Uint8Array, options: TimestampOptions): ParsedFile {
+  const file: ParsedFile = { rows: [], skippedRows: [] };
+  const lines = readLines(content);
+  // A logger that appends after a restart repeats its title lines along with the header.
+  const titleTexts = new Set<string>();
+  let header: Header | null = null;
+  let isBelowHeader = false;
+
+  for (const line of lines) {
+    const nextHeader = parseHeader(line.text);
+    if (nextHeader) {
+      header = nextHeader;
+      isBelowHeader = true;
+      continue;
+    }
+    if (!header) {
+      titleTexts.add(line.text);
+      continue;
+    }
+    if (titleTexts.has(line.text) || (isBelowHeader && isUnitsRow(line, header))) continue;
+
+    isBelowHeader = false;
+    const row = parseRow(line, header, options);
+    if (row.problem) file.skippedRows.push(describeLine(line, row.problem));
+    else file.rows.push(row.value);
+  }
+
+  if (!header && lines[0]) file.fileProblem = describeLine(lines[0], "missing_header");
+  return file;
+}

@@ -1,0 +1,61 @@
+import { once } from "node:events";
+import { createServer, type Server } from "node:http";
+import type { AddressInfo } from "node:net";
+import { getRequestListener } from "@hono/node-server";
+import type { Logger } from "pino";
+import { startAlertScheduler } from "@/alerts/scheduler";
+import { createApp } from "@/app";
+import type { Config } from "@/config";
+import { createContext } from "@/context";
+import { assertMigrated } from "@/db/migrations";
+import { startSyncScheduler } from "@/sync/scheduler";
+import { MINUTE_MS, SECOND_MS } from "@/time";
+
+const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
+/** Frees the database connection of an export whose client has stopped reading. */
+const SOCKET_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export type RunningServer = { port: number; stop: () => Promise<void> };
+
+async function closeHttpServer(server: Server): Promise<void> {
+  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  server.close();
+  await once(server, "close");
+  clearTimeout(deadline);
+}
+
+/** Starts the API and the sync and alert schedulers. */
+export async function startServer(
+  config: Config,
+  logger: Logger,
+  allowedOrigins?: string[],
+): Promise<RunningServer> {
+  await assertMigrated(config.DATABASE_URL);
+  const context = createContext({
+    config,
+    logger,
+    getNow: () => new Date(),
+    wakeSyncScheduler: () => syncScheduler.trigger(),
+    wakeAlertScheduler: () => alertScheduler.trigger(),
+  });
+
+  const handleRequest = getRequestListener(createApp(context, allowedOrigins).fetch);
+  const server = createServer((request, response) => void handleRequest(request, response));
+  server.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  await once(server.listen(config.PORT, config.HOST), "listening");
+  const { port } = server.address() as AddressInfo;
+  logger.info({ host: config.HOST, port }, "Server listening");
+
+  const alertScheduler = startAlertScheduler(context);
+  const syncScheduler = startSyncScheduler(context, alertScheduler.trigger);
+  syncScheduler.trigger();
+
+  return {
+    port,
+    async stop() {
+      await Promise.all([closeHttpServer(server), syncScheduler.stop(), alertScheduler.stop()]);
+      await context.closePools();
+      logger.info("Server stopped");
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { and, between, desc, eq, isNotNull, max, or, sql } from "drizzle-orm";
+import { getOnlyRow, type Database } from "@/db/client";
+import { buoys, matchReadings, readings, systemStartEvents, type BuoyRow } from "@/db/schema";
+import { getGapThresholdMs } from "@/series/gaps";
+import { refreshInferredStarts } from "@/summaries/inferredStarts";
+import { buildSummary, FIX_WINDOW_MS, VALUE_WINDOW_MS } from "@/summaries/summary";
+import { addMs, type TimeRange } from "@/time";
+
+export type ReadingChange = {
+  /** Encloses every inserted, updated and deleted reading. */
+  range: TimeRange;
+  hasNewFix: boolean;
+};
+
+export async function listDeployTimes(db: Database, buoyId: string, range: TimeRange) {
+  const events = await db
+    .select({ ts: systemStartEvents.ts })
+    .from(systemStartEvents)
+    .where(
+      and(
+        eq(systemStartEvents.buoyId, buoyId),
+        eq(systemStartEvents.kind, "deploy"),
+        between(systemStartEvents.ts, range.from, range.to),
+      ),
+    );
+  return events.map((event) => event.ts);
+}
+
+async function findLastRecordTime(db: Database, buoyId: string) {
+  const rows = await db
+    .select({ ts: max(readings.ts) })
+    .from(readings)
+    .where(eq(readings.buoyId, buoyId));
+  return getOnlyRow(rows).ts;
+}
+
+async function findLastFix(db: Database, buoyId: string) {
+  const [fix] = await db
+    .select({ ts: readings.ts, lat: readings.lat, lon: readings.lon })
+    .from(readings)
+    .where(and(eq(readings.buoyId, buoyId), isNotNull(readings.lat)))
+    .orderBy(desc(readings.ts))
+    .limit(1);
+  return fix;
+}
+
+async function loadSummary(db: Database, buoy: BuoyRow, lastRecordAt: Date, lastFixAt: Date) {
+  const valueWindow = { from: addMs(lastRecordAt, -VALUE_WINDOW_MS), to: lastRecordAt };
+  const fixWindow = { from: addMs(lastFixAt, -FIX_WINDOW_MS), to: lastFixAt };
+  const rows = await db
+    .select()
+    .from(readings)
+    .where(or(matchReadings(buoy.id, valueWindow), matchReadings(buoy.id, fixWindow)))
+    .orderBy(readings.ts);
+  const deployTimes = await listDeployTimes(db, buoy.id, fixWindow);
+  return buildSummary(rows, deployTimes, getGapThresholdMs(buoy));
+}
+
+/** Recomputes the derived columns of `buoy`. The caller's transaction holds its row lock. */
+export async function refreshBuoyState(
+  db: Database,
+  buoy: BuoyRow,
+  change: ReadingChange,
+): Promise<void> {
+  await refreshInferredStarts(db, buoy, change.range);
+  const lastRecordAt = await findLastRecordTime(db, buoy.id);
+  // For a buoy without GPS, the search for a fix would scan its whole history.
+  const hasAnyFix = change.hasNewFix || buoy.lastFixAt !== null;
+  const lastFix = hasAnyFix ? await findLastFix(db, buoy.id) : undefined;
+  const summary =
+    lastRecordAt && (await loadSummary(db, buoy, lastRecordAt, lastFix?.ts ?? lastRecordAt));
+
+  await db
+    .update(buoys)
+    .set({
+      lastRecordAt,
+      lastFixAt: lastFix?.ts ?? null,
+      lastLat: lastFix?.lat ?? null,
+      lastLon: lastFix?.lon ?? null,
+      systemStartAt: sql`(select max(ts) from ${systemStartEvents} where buoy_id = ${buoy.id})`,
+      summary,
+    })
+    .where(eq(buoys.id, buoy.id));
+}

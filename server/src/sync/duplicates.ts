@@ -1,0 +1,52 @@
+import { groupBy } from "es-toolkit";
+import type { ReadingRow } from "@/db/schema";
+import { COLUMN_NAMES, COLUMNS } from "@/parameters";
+import { compareFilePaths } from "@/parser/fileName";
+
+export type Conflict = { supersededRow: ReadingRow; description: string };
+
+function compareOrigins(first: ReadingRow, second: ReadingRow): number {
+  return (
+    compareFilePaths(first.sourceFile, second.sourceFile) || first.sourceLine - second.sourceLine
+  );
+}
+
+/** Returns "temp_c 12.5 → 13.5" for each differing column, or "" for equal rows. */
+function describeDifferences(supersededRow: ReadingRow, winningRow: ReadingRow): string {
+  return COLUMN_NAMES.flatMap((name) => {
+    const { field } = COLUMNS[name];
+    if (supersededRow[field] === winningRow[field]) return [];
+    return `${name} ${supersededRow[field] ?? "blank"} → ${winningRow[field] ?? "blank"}`;
+  }).join(", ");
+}
+
+/**
+ * Chooses one row of a buoy per timestamp: the later file name, then the later line. A stored row
+ * does not compete when its file has been read again, or when its offset is not `utcOffsetMin`.
+ */
+export function resolveDuplicates(
+  incomingRows: ReadingRow[],
+  storedRows: ReadingRow[],
+  utcOffsetMin: number,
+): { rowsToStore: ReadingRow[]; conflicts: Conflict[] } {
+  const storedRowsByTime = new Map(storedRows.map((row) => [row.ts.getTime(), row]));
+  const rowsToStore: ReadingRow[] = [];
+  const conflicts: Conflict[] = [];
+
+  for (const [time, rows] of Object.entries(groupBy(incomingRows, (row) => row.ts.getTime()))) {
+    const storedRow = storedRowsByTime.get(Number(time));
+    const isStoredRowCurrent =
+      storedRow !== undefined &&
+      (storedRow.utcOffsetMin ?? utcOffsetMin) === utcOffsetMin &&
+      rows.every((row) => row.sourceFile !== storedRow.sourceFile);
+    const candidates = isStoredRowCurrent ? [...rows, storedRow] : rows;
+
+    const winningRow = candidates.reduce((a, b) => (compareOrigins(a, b) > 0 ? a : b));
+    if (winningRow !== storedRow) rowsToStore.push(winningRow);
+    for (const supersededRow of candidates.filter((row) => row !== winningRow)) {
+      const description = describeDifferences(supersededRow, winningRow);
+      if (description) conflicts.push({ supersededRow, description });
+    }
+  }
+  return { rowsToStore, conflicts };
+}

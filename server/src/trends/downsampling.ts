@@ -1,0 +1,53 @@
+import { sumBy } from "es-toolkit";
+import type { Trend, TrendPoint } from "@/trends/schemas";
+
+export const MAX_POINT_COUNT = 2000;
+/** Values are summed as integers of this scale, which is exact for up to 10 decimals. */
+export const SUM_SCALE = 1e10;
+
+/** The aggregate of consecutive readings. Times are epoch milliseconds. */
+export type Bucket = {
+  count: number;
+  scaledSum: string;
+  min: number;
+  max: number;
+  minTime: number;
+  maxTime: number;
+  firstTime: number;
+  lastTime: number;
+};
+
+/** Returns each bucket's minimum and maximum at their own timestamps, in time order. */
+export function buildPoints(buckets: Bucket[], gapThresholdMs: number): TrendPoint[] {
+  return buckets.flatMap((bucket, index) => {
+    const minPoint: TrendPoint = { ts: new Date(bucket.minTime), value: bucket.min };
+    const maxPoint: TrendPoint = { ts: new Date(bucket.maxTime), value: bucket.max };
+    const [firstPoint, secondPoint] =
+      bucket.minTime <= bucket.maxTime ? [minPoint, maxPoint] : [maxPoint, minPoint];
+
+    const previousBucket = buckets[index - 1];
+    if (previousBucket && bucket.firstTime - previousBucket.lastTime > gapThresholdMs) {
+      firstPoint.isAfterGap = true;
+    }
+    return bucket.minTime === bucket.maxTime ? [firstPoint] : [firstPoint, secondPoint];
+  });
+}
+
+/** Rounds half away from zero to 2 decimals in integer arithmetic: 1.005 gives 1.01. */
+function computeAverage(scaledSum: bigint, count: number): number {
+  const divisor = BigInt(count) * BigInt(SUM_SCALE / 100);
+  const half = (scaledSum < 0n ? -divisor : divisor) / 2n;
+  return Number((scaledSum + half) / divisor) / 100;
+}
+
+export function computeStatistics(buckets: Bucket[]): Trend["statistics"] {
+  const count = sumBy(buckets, (bucket) => bucket.count);
+  if (count === 0) return { min: null, max: null, avg: null, count };
+  const scaledSum = buckets.reduce((sum, bucket) => sum + BigInt(bucket.scaledSum), 0n);
+  return {
+    min: Math.min(...buckets.map((bucket) => bucket.min)),
+    max: Math.max(...buckets.map((bucket) => bucket.max)),
+    avg: computeAverage(scaledSum, count),
+    count,
+  };
+}
