@@ -35,7 +35,7 @@ export const SIMULATED_FLEET: SimulatedBuoy[] = [
   {
     code: "B04",
     name: "Tangier Sound",
-    center: { lat: 37.73, lon: -75.98 },
+    center: { lat: 37.68, lon: -76.0 },
     salinityPsu: 17,
     drainedBatteryV: 10.6,
     silentPeriod: { fromMs: -60 * MINUTE_MS, toMs: Infinity },

@@ -40,14 +40,19 @@ function computeAverage(scaledSum: bigint, count: number): number {
   return Number((scaledSum + half) / divisor) / 100;
 }
 
-export function computeStatistics(buckets: Bucket[]): Trend["statistics"] {
+export function computeStatistics(buckets: Bucket[]): Pick<Trend, "statistics" | "unroundedAvg"> {
   const count = sumBy(buckets, (bucket) => bucket.count);
-  if (count === 0) return { min: null, max: null, avg: null, count };
+  if (count === 0) {
+    return { statistics: { min: null, max: null, avg: null, count }, unroundedAvg: null };
+  }
   const scaledSum = buckets.reduce((sum, bucket) => sum + BigInt(bucket.scaledSum), 0n);
   return {
-    min: Math.min(...buckets.map((bucket) => bucket.min)),
-    max: Math.max(...buckets.map((bucket) => bucket.max)),
-    avg: computeAverage(scaledSum, count),
-    count,
+    statistics: {
+      min: Math.min(...buckets.map((bucket) => bucket.min)),
+      max: Math.max(...buckets.map((bucket) => bucket.max)),
+      avg: computeAverage(scaledSum, count),
+      count,
+    },
+    unroundedAvg: Number(scaledSum) / SUM_SCALE / count,
   };
 }

@@ -34,6 +34,7 @@ export const trendSchema = z
         count: z.int(),
       })
       .openapi("TrendStatistics"),
+    unroundedAvg: z.number().nullable().describe("For conversion to another unit."),
     rejectedCount: z.int().describe("Cells of the period that failed validation on import."),
     excludedCount: excludedCountSchema,
     hypoxicHours: z.number().nullable().describe("For `do_mgl`: the time below 2 mg/L."),

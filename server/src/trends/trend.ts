@@ -64,7 +64,7 @@ export async function getTrend(db: Database, buoy: BuoyRow, query: TrendQuery): 
   ]);
   return {
     points: buildPoints(buckets, gapThresholdMs),
-    statistics: computeStatistics(buckets),
+    ...computeStatistics(buckets),
     rejectedCount,
     excludedCount,
     hypoxicHours,

@@ -1,8 +1,8 @@
 import { expect } from "vitest";
 import { deliverAlertEvents } from "@/alerts/webhook";
-import { startWebhookReceiver } from "../../dev/webhookReceiver";
 import { uploadRows } from "../support/factories";
 import { test as baseTest } from "../support/fixtures";
+import { startWebhookReceiver } from "../support/webhookReceiver";
 
 const test = baseTest.extend({
   receiver: async ({}, provide) => {
