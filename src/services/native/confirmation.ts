@@ -1,0 +1,16 @@
+import { Alert } from "react-native";
+import type { Confirmation } from "@/services/types";
+
+export function confirmAction({ title, message, confirmLabel }: Confirmation): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: "Cancel", style: "cancel", onPress: () => resolve(false) },
+        { text: confirmLabel, style: "destructive", onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}

@@ -1,0 +1,46 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import AppText from "@/ui/AppText";
+import Icon from "@/ui/Icon";
+import type { IconName } from "@/ui/icons";
+import { layoutStyles } from "@/ui/layout";
+import TextButton, { type Action } from "@/ui/TextButton";
+import { getTint, RADII, useTheme, type ColorRole } from "@/ui/theme";
+
+type Props = {
+  color: ColorRole;
+  icon: IconName;
+  title: string;
+  message?: string | null;
+  action?: Action;
+};
+
+export default function Notice({ color, icon, title, message, action }: Props) {
+  const backgroundColor = getTint(useTheme()[color]);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <View style={[styles.notice, { backgroundColor }]}>
+      <Icon name={icon} color={color} />
+      <View accessible role="alert" style={[layoutStyles.textColumn, styles.texts]}>
+        <AppText variant="strong" color={color}>
+          {title}
+        </AppText>
+        {message ? <AppText>{message}</AppText> : null}
+      </View>
+      {action && <TextButton {...action} color={color} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: RADII.tile,
+  },
+  texts: { paddingVertical: 12 },
+});

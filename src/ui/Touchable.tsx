@@ -1,0 +1,15 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+
+type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+
+/** A `Pressable` with the app's pressed and disabled appearance. */
+export default function Touchable({ style, disabled, ...props }: Props) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.55 }]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { SFSymbol } from "expo-symbols";
+
+type PlatformNames = [ios: SFSymbol, android: keyof typeof MaterialCommunityIcons.glyphMap];
+
+export const ICONS = {
+  add: ["plus", "plus"],
+  algae: ["circle.hexagongrid.fill", "grain"],
+  archive: ["archivebox.fill", "archive"],
+  battery: ["battery.75percent", "battery-70"],
+  bell: ["bell.fill", "bell"],
+  buoy: ["dot.radiowaves.left.and.right", "access-point"],
+  chart: ["chart.xyaxis.line", "chart-line"],
+  check: ["checkmark", "check"],
+  chlorophyll: ["leaf.fill", "leaf"],
+  clock: ["clock", "clock-outline"],
+  close: ["xmark", "close"],
+  copy: ["doc.on.doc", "content-copy"],
+  disconnected: ["icloud.slash.fill", "cloud-off-outline"],
+  error: ["exclamationmark.circle.fill", "alert-circle"],
+  exclamation: ["exclamationmark", "exclamation-thick"],
+  file: ["doc.text.fill", "file-document"],
+  fit: ["arrow.up.left.and.arrow.down.right", "arrow-expand-all"],
+  health: ["waveform.path.ecg.rectangle.fill", "heart-pulse"],
+  key: ["key.fill", "key"],
+  layers: ["square.2.layers.3d.fill", "layers"],
+  locate: ["location.fill", "crosshairs-gps"],
+  map: ["map.fill", "map"],
+  navigate: ["location.north.line.fill", "navigation-variant"],
+  next: ["chevron.right", "chevron-right"],
+  noData: ["minus.circle.fill", "minus-circle"],
+  noPosition: ["mappin.slash", "map-marker-off"],
+  note: ["note.text", "note-text"],
+  oxygen: ["bubbles.and.sparkles.fill", "chart-bubble"],
+  ph: ["testtube.2", "flask"],
+  power: ["power", "power"],
+  previous: ["chevron.left", "chevron-left"],
+  salinity: ["drop.fill", "water"],
+  search: ["magnifyingglass", "magnify"],
+  server: ["server.rack", "dns"],
+  share: ["square.and.arrow.up", "export-variant"],
+  success: ["checkmark.circle.fill", "check-circle"],
+  sync: ["arrow.triangle.2.circlepath", "sync"],
+  temperature: ["thermometer.medium", "thermometer"],
+  turbidity: ["aqi.medium", "blur"],
+  warning: ["exclamationmark.triangle.fill", "alert"],
+  zoomIn: ["plus.magnifyingglass", "magnify-plus-outline"],
+  zoomOut: ["minus.magnifyingglass", "magnify-minus-outline"],
+} satisfies Record<string, PlatformNames>;
+
+export type IconName = keyof typeof ICONS;
