@@ -1,0 +1,44 @@
+import { useMutation } from "@tanstack/react-query";
+import { useSnapshot } from "valtio";
+import { recentExportsState } from "@/export/recentExports";
+import { useServices } from "@/services/context";
+import { formatDateTime } from "@/time/formatting";
+import Icon from "@/ui/Icon";
+import Notice from "@/ui/Notice";
+import { formatCount } from "@/ui/numbers";
+import Row from "@/ui/Row";
+import Section from "@/ui/Section";
+
+export default function RecentExports() {
+  const { files } = useServices();
+  const { entries } = useSnapshot(recentExportsState);
+  const share = useMutation({ mutationFn: (path: string) => files.shareFile(path) });
+  if (entries.length === 0) return null;
+
+  return (
+    <>
+      <Section
+        title="Recent exports"
+        footer="Kept on this phone, so you can share them without a connection."
+      >
+        {entries.map(({ path, fileName, rowCount, createdAtMs }) => (
+          <Row
+            key={path}
+            title={fileName}
+            subtitle={`${formatCount(rowCount, "row")} · ${formatDateTime(createdAtMs)}`}
+            accessory={<Icon name="share" color="accent" />}
+            onPress={() => share.mutate(path)}
+          />
+        ))}
+      </Section>
+      {share.isError && (
+        <Notice
+          color="danger"
+          icon="error"
+          title="Couldn’t share this file"
+          message="Export it again."
+        />
+      )}
+    </>
+  );
+}
