@@ -1,0 +1,2 @@
+/** Metro resolves `require.context` when it bundles. */
+export const routeContext = require.context("./app");
