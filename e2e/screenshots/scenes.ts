@@ -101,7 +101,7 @@ export const SCENES = {
   },
   "find-with-location": async (page, { paths }) => {
     await page.context().grantPermissions(["geolocation"]);
-    await page.context().setGeolocation({ latitude: 37.72, longitude: -75.99 });
+    await page.context().setGeolocation({ latitude: 37.69, longitude: -76.02 });
     await page.goto(`${paths.offlineBuoy}/find`);
   },
   "find-old-fix": (page, { paths }) => page.goto(`${paths.longNameBuoy}/find`),
