@@ -69,6 +69,10 @@ div:has(> div > h1[aria-level="1"]) {
   padding-inline: 16px;
 }
 
+h1[aria-level="1"] {
+  max-width: calc(100vw - 144px);
+}
+
 [aria-label$=" back"] {
   width: 44px;
   height: 44px;

@@ -1,8 +1,8 @@
+import dayjs from "dayjs";
 import type { Control } from "react-hook-form";
 import { z } from "zod";
 import type { BuoyAnnotation } from "@/api/types";
 import { PARAMETER_NAMES } from "@/parameters/definitions";
-import { MINUTE_MS } from "@/time/durations";
 
 export const annotationFormSchema = z
   .object({
@@ -22,8 +22,9 @@ export const annotationFormSchema = z
   })
   .transform(({ text, hasPeriod, startAt, endAt, excludedParams }) => ({
     text,
-    startAt: startAt.toISOString(),
-    endAt: hasPeriod ? endAt.toISOString() : null,
+    // The pickers show minutes, so a period covers its first and last minute in full.
+    startAt: dayjs(startAt).startOf("minute").toISOString(),
+    endAt: hasPeriod ? dayjs(endAt).endOf("minute").toISOString() : null,
     excludedParams: hasPeriod ? excludedParams : [],
   }));
 
@@ -35,10 +36,8 @@ export type AnnotationFormControl = Control<
   z.output<typeof annotationFormSchema>
 >;
 
-/** The pickers show minutes. Hidden seconds would move the bounds of an excluded period. */
-function truncateToMinute(instant: string | null | undefined): Date {
-  const timeMs = Date.parse(instant ?? "") || Date.now();
-  return new Date(timeMs - (timeMs % MINUTE_MS));
+function truncateToMinute(instant: string | undefined): Date {
+  return dayjs(instant).startOf("minute").toDate();
 }
 
 export function getAnnotationFormDefaults(

@@ -5,9 +5,9 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { sortBy } from "es-toolkit/array";
 import { queryKeys } from "@/api/queryKeys";
 
-export const CACHE_STORAGE_KEY = "query-cache";
+const CACHE_STORAGE_KEY = "query-cache";
 /** Android cannot read an AsyncStorage entry of more than 2 MiB. */
-export const MAX_CACHE_BYTES = 2_000_000;
+const MAX_CACHE_BYTES = 2_000_000;
 
 const ESSENTIAL_HASHES = [
   queryKeys.buoys,
@@ -42,12 +42,22 @@ export function serializeCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
+/** The persister discards a cache without a timestamp, which a corrupt entry is replaced by. */
+function parseCache(text: string): PersistedClient {
+  try {
+    return JSON.parse(text) as PersistedClient;
+  } catch {
+    return { buster: "", timestamp: 0, clientState: { mutations: [], queries: [] } };
+  }
+}
+
 export function createPersistOptions(serverUrl: string) {
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
       key: CACHE_STORAGE_KEY,
       serialize: serializeCache,
+      deserialize: parseCache,
     }),
     buster: serverUrl,
     maxAge: Infinity,

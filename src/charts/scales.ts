@@ -63,15 +63,19 @@ function formatTimeTick(date: Date, spanMs: number): string {
 export function buildTimeTicks(viewport: TimeRange, width: number) {
   const spanMs = getSpanMs(viewport);
   const minSpacingMs = (spanMs * MIN_TIME_TICK_SPACING) / width;
-  const dates = scaleTime()
-    .domain([viewport.fromMs - spanMs, viewport.toMs + spanMs])
-    .ticks((3 * spanMs) / minSpacingMs);
+  const maxTickCount = Math.ceil((3 * spanMs) / minSpacingMs);
+  const scale = scaleTime().domain([viewport.fromMs - spanMs, viewport.toMs + spanMs]);
 
-  // d3 picks the nearest round interval, which can be shorter than the labels allow.
-  const ticks: { timeMs: number; label: string }[] = [];
-  for (const date of dates) {
-    if (date.getTime() - (ticks.at(-1)?.timeMs ?? -Infinity) < minSpacingMs) continue;
-    ticks.push({ timeMs: date.getTime(), label: formatTimeTick(date, spanMs) });
-  }
-  return ticks;
+  // d3 picks the nearest round interval, which can give more ticks than requested.
+  let requestedCount = maxTickCount;
+  while (scale.ticks(requestedCount).length > maxTickCount) requestedCount--;
+
+  // A two-day interval restarts each month, which puts the 31st next to the 1st.
+  return scale
+    .ticks(requestedCount)
+    .map((date) => ({ timeMs: date.getTime(), label: formatTimeTick(date, spanMs) }))
+    .filter(
+      ({ timeMs }, index, ticks) =>
+        (ticks[index + 1]?.timeMs ?? Infinity) - timeMs > 0.85 * minSpacingMs,
+    );
 }

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { DAY_MS, type TimeRange } from "@/time/durations";
-import { formatDate } from "@/time/formatting";
+import { formatDateRange } from "@/time/formatting";
 
 const MAX_DAY_COUNT = 366;
 
@@ -61,7 +61,7 @@ export function getPeriodError(period: Period): string | undefined {
 
 export function describePeriod(period: Period): string {
   if (!isCalendarPeriod(period)) return PRESETS[period.kind].description;
-  return [...new Set([period.firstDay, period.lastDay])].map(formatDate).join(" to ");
+  return formatDateRange(period.firstDay, period.lastDay);
 }
 
 /** The form of a period in a route: "7d", "2026-01-26" or "2026-01-26_2026-02-03". */

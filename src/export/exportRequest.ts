@@ -1,7 +1,7 @@
 import type { Buoy, ExportQuery, ParameterName } from "@/api/types";
-import { formatDay, resolvePeriod, type Period } from "@/dateRanges/periods";
+import { changePeriodKind, formatDay, resolvePeriod, type Period } from "@/dateRanges/periods";
 import { PARAMETER_OPTIONS } from "@/parameters/definitions";
-import { serializeRange } from "@/time/durations";
+import { serializeRange, type TimeRange } from "@/time/durations";
 
 /** A timestamp and a buoy code, with their delimiters. */
 const ROW_PREFIX_BYTES = 26;
@@ -22,6 +22,15 @@ export type ExportSelection = {
   applyExclusions: boolean;
 };
 
+/** The last seven days, or the last seven days with data when `buoys` have been silent longer. */
+export function getDefaultPeriod(buoys: Buoy[], nowMs: number): Period {
+  const lastWeek: Period = { kind: "7d" };
+  const recordTimes = buoys.flatMap((buoy) => buoy.lastRecordAt ?? []).map(Date.parse);
+  const lastRecordMs = recordTimes.length > 0 ? Math.max(...recordTimes) : nowMs;
+  const hasRecentData = lastRecordMs >= resolvePeriod(lastWeek, nowMs).fromMs;
+  return hasRecentData ? lastWeek : changePeriodKind(lastWeek, "range", lastRecordMs);
+}
+
 function listColumns(fields: ExportField[]): string[] {
   return fields.flatMap((field) => (field === "position" ? ["lat", "lon"] : field));
 }
@@ -39,8 +48,7 @@ export function buildExportQuery(
 }
 
 /** "B01_2026-01-26.csv" or "all-buoys_2026-01-01_2026-01-26.csv" */
-export function buildFileName({ buoy, period }: ExportSelection, nowMs: number): string {
-  const { fromMs, toMs } = resolvePeriod(period, nowMs);
+export function buildFileName(buoy: Buoy | undefined, { fromMs, toMs }: TimeRange): string {
   const days = new Set([formatDay(fromMs), formatDay(toMs)]);
   return `${[buoy?.code ?? "all-buoys", ...days].join("_")}.csv`;
 }

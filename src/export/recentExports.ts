@@ -6,7 +6,8 @@ const MAX_EXPORT_COUNT = 5;
 
 const recentExportSchema = z.object({
   path: z.string(),
-  fileName: z.string(),
+  buoyName: z.string(),
+  range: z.object({ fromMs: z.number(), toMs: z.number() }),
   rowCount: z.number(),
   createdAtMs: z.number(),
 });

@@ -65,9 +65,10 @@ export const NUMERIC_PARAMETER_NAMES: NumericParameterName[] = PARAMETER_NAMES.f
   (name) => name !== "health",
 );
 
+/** Compact labels, for a group of chips. */
 export const PARAMETER_OPTIONS = PARAMETER_NAMES.map((value) => ({
   value,
-  label: PARAMETERS[value].label,
+  label: value === "temp_c" ? PARAMETERS[value].label : PARAMETERS[value].shortLabel,
 }));
 
 export function findParameterName(text: string | undefined): ParameterName | undefined {

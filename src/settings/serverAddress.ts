@@ -28,7 +28,7 @@ async function readAccessToken({ secureStorage }: Services, serverUrl: string): 
   return storedAddress?.serverUrl === serverUrl ? storedAddress.accessToken : "";
 }
 
-/** Call after `loadDeviceSettings`. */
+/** Requires loaded device settings. */
 export async function loadServerAddress(services: Services): Promise<void> {
   const serverUrl = normalizeServerUrl(
     deviceSettingsState.serverUrl ?? services.defaultServerUrl ?? "",

@@ -9,6 +9,11 @@ export function formatDate(instant: Instant): string {
   return dayjs(instant).format("D MMM YYYY");
 }
 
+/** "26 Jan 2026 to 3 Feb 2026", or one date when both are on the same day. */
+export function formatDateRange(start: Instant, end: Instant): string {
+  return [...new Set([start, end].map(formatDate))].join(" to ");
+}
+
 /** "26 Jan 2026 08:14" */
 export function formatDateTime(instant: Instant): string {
   return dayjs(instant).format("D MMM YYYY HH:mm");
@@ -23,7 +28,7 @@ export function formatRecentTime(instant: Instant, nowMs: number): string {
 
 export function formatTimeRange(start: Instant, end: Instant | null, nowMs: number): string {
   const startText = formatRecentTime(start, nowMs);
-  if (end === null) return startText;
+  if (end === null || dayjs(end).isSame(start, "minute")) return startText;
   // The end omits the parts of its date that the start already gives.
   return `${startText} – ${formatRecentTime(end, dayjs(start).valueOf())}`;
 }
@@ -40,6 +45,7 @@ export function formatTimeSpan(durationMs: number): string {
 
 export function formatAge(instant: Instant, nowMs: number): string {
   const ageMs = nowMs - dayjs(instant).valueOf();
+  if (ageMs >= 10 * DAY_MS) return `${Math.floor(ageMs / DAY_MS)} d ago`;
   return ageMs < MINUTE_MS ? "just now" : `${formatTimeSpan(ageMs)} ago`;
 }
 

@@ -21,9 +21,21 @@ export default function ChipBar<Value extends string>({
   const scrollRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
 
-  function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const x = Math.max(0, layout.x + layout.width / 2 - windowWidth / 2);
+  const chipCentersRef = useRef(new Map<Value, number>());
+
+  function scrollToChip(chipValue: Value) {
+    const x = Math.max(0, (chipCentersRef.current.get(chipValue) ?? 0) - windowWidth / 2);
     scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
+  function handleChipLayout(chipValue: Value, { nativeEvent: { layout } }: LayoutChangeEvent) {
+    chipCentersRef.current.set(chipValue, layout.x + layout.width / 2);
+    if (chipValue === value) scrollToChip(chipValue);
+  }
+
+  function selectChip(chipValue: Value) {
+    scrollToChip(chipValue);
+    onChange(chipValue);
   }
 
   return (
@@ -45,8 +57,8 @@ export default function ChipBar<Value extends string>({
           color={option.color}
           selectedIcon={option.icon}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={(event) => option.value === value && centerChip(event)}
+          onPress={() => selectChip(option.value)}
+          onLayout={(event) => handleChipLayout(option.value, event)}
         />
       ))}
     </ScrollView>

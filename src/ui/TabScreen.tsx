@@ -12,17 +12,17 @@ export default function TabScreen({ title, subtitle, actions, children }: Props)
   return (
     <View style={[layoutStyles.flexible, { paddingTop: top }]}>
       <View style={[layoutStyles.contentColumn, styles.header]}>
-        <View style={layoutStyles.flexible}>
-          <AppText role="heading" variant="largeTitle">
+        <View style={styles.titleLine}>
+          <AppText role="heading" variant="largeTitle" style={layoutStyles.flexible}>
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText color="secondaryText" maxFontSizeMultiplier={1.3}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          {actions}
         </View>
-        {actions}
+        {subtitle ? (
+          <AppText color="secondaryText" maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {children}
     </View>
@@ -30,5 +30,6 @@ export default function TabScreen({ title, subtitle, actions, children }: Props)
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: 8, paddingTop: 12, paddingBottom: 8 },
+  header: { paddingTop: 12, paddingBottom: 8 },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: 8 },
 });

@@ -26,7 +26,8 @@ export function buildSampleLine(buoy: SimulatedBuoy, timeMs: number, startMs: nu
   );
 
   const northDeg = 0.016 * tide + 0.06 * getWave(4.1 * DAY_MS) + 0.015 * getWave(17 * DAY_MS);
-  const eastDeg = 0.008 * getWave(TIDE_PERIOD_MS, seed + 1.5) + 0.028 * getWave(3.3 * DAY_MS, seed + 1);
+  const eastDeg =
+    0.008 * getWave(TIDE_PERIOD_MS, seed + 1.5) + 0.028 * getWave(3.3 * DAY_MS, seed + 1);
   const batteryV = buoy.drainedBatteryV
     ? buoy.drainedBatteryV + clamp(-elapsedMs / (7 * DAY_MS), 0, 1.6) + 0.03 * daylight
     : 12.9 + 0.3 * daylight + 0.1 * weather;

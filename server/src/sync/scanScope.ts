@@ -29,10 +29,10 @@ export function buildRecentScope(now: Date): ScanScope {
 /** Extends `scope` back to the newest synced file, and to the paths that failed last time. */
 export function extendScope(
   scope: ScanScope,
-  newestSyncedPath: string | null,
+  newestSyncedPath: string,
   failedPaths: string[],
 ): ScanScope {
-  const newestSyncedDay = getDateDirectory(newestSyncedPath ?? scope.oldestDay);
+  const newestSyncedDay = getDateDirectory(newestSyncedPath);
   return {
     oldestDay: newestSyncedDay < scope.oldestDay ? newestSyncedDay : scope.oldestDay,
     newestDay: scope.newestDay,

@@ -57,6 +57,9 @@ export async function loadScanScope(
     .select({ path: max(syncedFiles.path) })
     .from(syncedFiles)
     .where(and(eq(syncedFiles.sourceId, source.id), lt(syncedFiles.path, tomorrow)));
+  const newestPath = getOnlyRow(newestFiles).path;
+  if (newestPath === null) return FULL_SCOPE;
+
   const failures = await db
     .select({ path: importProblems.path })
     .from(importProblems)
@@ -67,5 +70,5 @@ export async function loadScanScope(
       ),
     );
   const failedPaths = failures.map((failure) => failure.path);
-  return extendScope(buildRecentScope(now), getOnlyRow(newestFiles).path, failedPaths);
+  return extendScope(buildRecentScope(now), newestPath, failedPaths);
 }

@@ -6,7 +6,7 @@ import ParameterTile from "@/buoyDetail/components/ParameterTile";
 import { PARAMETER_NAMES } from "@/parameters/definitions";
 import { useScaledContentWidth } from "@/ui/layout";
 
-const MIN_COLUMN_WIDTH = 114;
+const MIN_COLUMN_WIDTH = 109;
 const TILE_GAP = 8;
 
 type Props = { buoy: Buoy; nowMs: number };

@@ -1,3 +1,4 @@
+import dayjs from "dayjs";
 import { router } from "expo-router";
 import { View } from "react-native";
 import type { Buoy, ParameterName } from "@/api/types";
@@ -5,14 +6,13 @@ import { PARAMETERS } from "@/parameters/definitions";
 import { formatStoredValue, formatValueWithUnit, getDisplayUnit } from "@/parameters/display";
 import { getValueWarning } from "@/parameters/thresholds";
 import { useDeviceSettings } from "@/settings/deviceSettings";
-import { formatRecentTime } from "@/time/formatting";
 import AppText from "@/ui/AppText";
 import Icon from "@/ui/Icon";
-import { layoutStyles } from "@/ui/layout";
 import { defineThemedStyles, RADII } from "@/ui/theme";
 import Touchable from "@/ui/Touchable";
 
-/** A longer health code is set in smaller type. */
+/** Longer text is set in smaller type. Capital letters are wider than digits. */
+const MAX_LARGE_NUMBER_LENGTH = 6;
 const MAX_LARGE_CODE_LENGTH = 5;
 
 type Props = { buoy: Buoy; name: ParameterName; nowMs: number };
@@ -23,8 +23,11 @@ export default function ParameterTile({ buoy, name, nowMs }: Props) {
   const unit = getDisplayUnit(name, useDeviceSettings());
   const { value, ts } = buoy.latestValues[name] ?? {};
   const warning = getValueWarning(name, value);
-  const timeText = ts && formatRecentTime(ts, nowMs);
-  const isLongCode = typeof value === "string" && value.length > MAX_LARGE_CODE_LENGTH;
+
+  const valueText = formatStoredValue(value, unit);
+  const maxLargeLength = name === "health" ? MAX_LARGE_CODE_LENGTH : MAX_LARGE_NUMBER_LENGTH;
+  const hasDate = ts !== undefined && !dayjs(ts).isSame(nowMs, "day");
+  const timeText = ts && dayjs(ts).format(hasDate ? "D MMM HH:mm" : "HH:mm");
   const spokenParts = ts
     ? [formatValueWithUnit(value, unit), warning?.label, timeText]
     : ["no value"];
@@ -40,17 +43,20 @@ export default function ParameterTile({ buoy, name, nowMs }: Props) {
         <Icon name={warning ? "warning" : icon} color={warning?.color ?? color} size={16} />
         <AppText variant="strongCaption">{shortLabel}</AppText>
       </View>
-      <AppText
-        variant={isLongCode ? "strong" : "value"}
-        color={warning?.color ?? (ts ? "text" : "secondaryText")}
-      >
-        {formatStoredValue(value, unit)}
-      </AppText>
-      <View style={[layoutStyles.wrappingRow, styles.footer]}>
-        <AppText variant="strongCaption" color="secondaryText">
+      <View style={styles.value}>
+        <AppText
+          variant={valueText.length > maxLargeLength ? "title" : "value"}
+          color={warning?.color ?? (ts ? "text" : "secondaryText")}
+          numberOfLines={1}
+        >
+          {valueText}
+        </AppText>
+      </View>
+      <View style={!hasDate && styles.inlineFooter}>
+        <AppText variant="strongCaption" color="secondaryText" style={styles.unit}>
           {unit.symbol}
         </AppText>
-        <AppText variant="caption" color="secondaryText" style={layoutStyles.shrinkable}>
+        <AppText variant="caption" color="secondaryText">
           {timeText}
         </AppText>
       </View>
@@ -59,7 +65,9 @@ export default function ParameterTile({ buoy, name, nowMs }: Props) {
 }
 
 const useStyles = defineThemedStyles((theme) => ({
-  tile: { flex: 1, gap: 5, padding: 11, borderRadius: RADII.tile, backgroundColor: theme.surface },
+  tile: { flex: 1, gap: 5, padding: 10, borderRadius: RADII.tile, backgroundColor: theme.surface },
   header: { flexDirection: "row", alignItems: "center", gap: 4, marginRight: -8 },
-  footer: { minHeight: 16, justifyContent: "space-between", columnGap: 4 },
+  value: { minHeight: 29, justifyContent: "center" },
+  inlineFooter: { flexDirection: "row", justifyContent: "space-between" },
+  unit: { minHeight: 16 },
 }));

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Line, Polyline, Text } from "react-native-svg";
+import Svg, { Circle, ClipPath, Defs, G, Line, Polyline, Text } from "react-native-svg";
 import type { Fix } from "@/api/types";
 import PlotGrid from "@/buoyLocator/components/PlotGrid";
-import { buildPlotScale } from "@/buoyLocator/plotScale";
+import { buildPlotScale, OUTER_RING_RADIUS } from "@/buoyLocator/plotScale";
 import type { Position } from "@/services/mapTypes";
 import { formatLength, useDistanceUnit } from "@/settings/units";
 import type { PositionEstimate } from "@/trajectories/drift";
@@ -23,9 +23,13 @@ export default function LocatorPlot({ phonePosition, fixes, lastFix, fixColor, e
   const theme = useTheme();
   const unit = useDistanceUnit();
   const target = estimate ?? lastFix;
-  const scale = buildPlotScale(phonePosition ?? lastFix, [...fixes, lastFix, target], unit);
+  // Around the phone, the scale ignores the track, so the plot zooms in as the boat approaches.
+  const scale = phonePosition
+    ? buildPlotScale(phonePosition, [lastFix, target], unit)
+    : buildPlotScale(lastFix, [...fixes, target], unit);
   const fixPoint = scale.projectPosition(lastFix);
   const targetPoint = scale.projectPosition(target);
+  const labelDirection = targetPoint.y > 0 ? -1 : 1;
   const driftPoints = fixes
     .map(scale.projectPosition)
     .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);
@@ -34,7 +38,15 @@ export default function LocatorPlot({ phonePosition, fixes, lastFix, fixColor, e
     <Card accessible role="img" aria-label="North-up plot of the buoy’s recent drift">
       <View style={styles.plot}>
         <Svg width="100%" height="100%" viewBox="-155 -155 310 310">
-          <PlotGrid innerRingLabel={formatLength(scale.rangeM / 2, unit)} />
+          <Defs>
+            <ClipPath id="outer-ring">
+              <Circle r={OUTER_RING_RADIUS} />
+            </ClipPath>
+          </Defs>
+          <PlotGrid
+            labelDirection={labelDirection}
+            innerRingLabel={formatLength(scale.rangeM / 2, unit)}
+          />
           {phonePosition && (
             <Line x2={targetPoint.x} y2={targetPoint.y} stroke={theme.text} strokeWidth={1.5} />
           )}
@@ -45,7 +57,7 @@ export default function LocatorPlot({ phonePosition, fixes, lastFix, fixColor, e
             strokeLinecap="round"
             strokeLinejoin="round"
           >
-            <Polyline points={driftPoints.join(" ")} />
+            <Polyline clipPath="url(#outer-ring)" points={driftPoints.join(" ")} />
             <Line
               x1={fixPoint.x}
               y1={fixPoint.y}
@@ -70,7 +82,7 @@ export default function LocatorPlot({ phonePosition, fixes, lastFix, fixColor, e
           {estimate && <Circle cx={targetPoint.x} cy={targetPoint.y} r={5} fill={theme.accent} />}
           {phonePosition && (
             <Text
-              y={25}
+              y={labelDirection * 21 + 4}
               fill={theme.secondaryText}
               fontFamily={FONTS.regular}
               fontSize={12}

@@ -15,8 +15,14 @@ const DIAL_PATH = range(0, 360, 5)
   })
   .join("");
 
+type Props = {
+  innerRingLabel: string;
+  /** 1 places the label below the center, -1 above it. */
+  labelDirection: number;
+};
+
 /** The compass dial and the two distance rings. */
-export default function PlotGrid({ innerRingLabel }: { innerRingLabel: string }) {
+export default function PlotGrid({ innerRingLabel, labelDirection }: Props) {
   const theme = useTheme();
   return (
     <G fill={theme.secondaryText}>
@@ -39,7 +45,7 @@ export default function PlotGrid({ innerRingLabel }: { innerRingLabel: string })
         );
       })}
       <Text
-        y={OUTER_RING_RADIUS / 2 + 15}
+        y={labelDirection * (OUTER_RING_RADIUS / 2 + 11) + 4}
         fontFamily={FONTS.regular}
         fontSize={12}
         textAnchor="middle"

@@ -5,8 +5,8 @@ import { useLogEntries } from "@/buoyLog/hooks/useLogEntries";
 import ConnectionBanner from "@/connection/ConnectionBanner";
 import QueryFallback from "@/connection/QueryFallback";
 import { useNow } from "@/time/useNow";
+import AppText from "@/ui/AppText";
 import EmptyState from "@/ui/EmptyState";
-import Footnote from "@/ui/Footnote";
 import HeaderButton from "@/ui/HeaderButton";
 import ListScreen from "@/ui/ListScreen";
 
@@ -20,6 +20,7 @@ export default function LogScreen({ buoy }: { buoy: Buoy }) {
         options={{
           headerRight: () => (
             <HeaderButton
+              isIconOnly
               icon="add"
               label="Add note"
               onPress={() => router.push(`/buoy/${buoy.id}/note`)}
@@ -31,7 +32,9 @@ export default function LogScreen({ buoy }: { buoy: Buoy }) {
         header={
           <>
             <ConnectionBanner query={query} />
-            <Footnote>{buoy.name}</Footnote>
+            <AppText role="heading" variant="heading">
+              {buoy.name}
+            </AppText>
           </>
         }
         placeholder={

@@ -12,7 +12,7 @@ import { buildValueAxis } from "@/charts/scales";
 import type { ChartSeries } from "@/charts/series";
 import type { ReferenceBand } from "@/parameters/thresholds";
 
-export const PLOT_HEIGHT = 240;
+export const MIN_PLOT_HEIGHT = 240;
 
 type Props = ChartInteraction & {
   width: number;
@@ -43,7 +43,7 @@ export default function TimeSeriesChart({
 
   const plot = {
     width: width - VALUE_LABEL_WIDTH * (secondarySeries ? 2 : 1),
-    height: PLOT_HEIGHT,
+    height: Math.max(MIN_PLOT_HEIGHT, Math.round(width * 0.6)),
   };
   const { gesture, viewport, cursorMs } = useChartGestures(
     series.map(({ data }) => data),

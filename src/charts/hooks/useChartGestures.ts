@@ -37,6 +37,7 @@ export function useChartGestures(
   const { range, visibleRange, onVisibleRangeChange, onCursorChange } = interaction;
   const viewport = useSharedValue(visibleRange);
   const cursorMs = useSharedValue<number | null>(null);
+  const focalRatio = useSharedValue(0.5);
   const lastReportMs = useSharedValue(0);
 
   useEffect(() => viewport.set(visibleRange), [viewport, visibleRange]);
@@ -74,10 +75,15 @@ export function useChartGestures(
     .onUpdate(moveCursor)
     .onEnd(reportState);
 
+  // Unlike the event's `focalX`, touch positions are relative to the view on every platform.
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX }) => {
+    .onTouchesDown(({ allTouches: [first, second] }) => {
       "worklet";
-      viewport.set(zoomViewport(viewport.get(), scaleChange, focalX / width, range));
+      if (first && second) focalRatio.set((first.x + second.x) / 2 / width);
+    })
+    .onChange(({ scaleChange }) => {
+      "worklet";
+      viewport.set(zoomViewport(viewport.get(), scaleChange, focalRatio.get(), range));
     })
     .onEnd(reportState);
 

@@ -6,7 +6,7 @@ import PeriodPicker from "@/dateRanges/components/PeriodPicker";
 import type { Period } from "@/dateRanges/periods";
 import ExportControls from "@/export/components/ExportControls";
 import RecentExports from "@/export/components/RecentExports";
-import { FIELD_OPTIONS } from "@/export/exportRequest";
+import { FIELD_OPTIONS, getDefaultPeriod } from "@/export/exportRequest";
 import { useDeviceSettings } from "@/settings/deviceSettings";
 import CheckboxChips from "@/ui/CheckboxChips";
 import ChoiceRow from "@/ui/ChoiceRow";
@@ -24,7 +24,7 @@ export default function ExportScreen({ initial }: Props) {
   const query = useBuoys();
   const { lastViewedBuoyId } = useDeviceSettings();
   const [buoyId, setBuoyId] = useState(initial.buoyId ?? lastViewedBuoyId);
-  const [period, setPeriod] = useState<Period>(initial.period ?? { kind: "7d" });
+  const [chosenPeriod, setPeriod] = useState(initial.period);
   const [fields, setFields] = useState(
     initial.param ? [initial.param] : FIELD_OPTIONS.map(({ value }) => value),
   );
@@ -32,6 +32,7 @@ export default function ExportScreen({ initial }: Props) {
 
   const buoys = query.data ?? [];
   const buoy = buoys.find(({ id }) => id === buoyId);
+  const period = chosenPeriod ?? getDefaultPeriod(buoy ? [buoy] : buoys, query.dataUpdatedAt);
   const buoyOptions = buoys.map(({ id, name, code }) => ({
     value: id,
     label: name,

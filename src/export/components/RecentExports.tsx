@@ -2,7 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useSnapshot } from "valtio";
 import { recentExportsState } from "@/export/recentExports";
 import { useServices } from "@/services/context";
-import { formatDateTime } from "@/time/formatting";
+import { formatDateRange, formatDateTime } from "@/time/formatting";
+import AppText from "@/ui/AppText";
 import Icon from "@/ui/Icon";
 import Notice from "@/ui/Notice";
 import { formatCount } from "@/ui/numbers";
@@ -21,14 +22,19 @@ export default function RecentExports() {
         title="Recent exports"
         footer="Kept on this phone, so you can share them without a connection."
       >
-        {entries.map(({ path, fileName, rowCount, createdAtMs }) => (
+        {entries.map(({ path, buoyName, range, rowCount, createdAtMs }) => (
           <Row
             key={path}
-            title={fileName}
-            subtitle={`${formatCount(rowCount, "row")} · ${formatDateTime(createdAtMs)}`}
+            badge={{ icon: "file", color: "accent" }}
+            title={buoyName}
+            subtitle={formatDateRange(range.fromMs, range.toMs)}
             accessory={<Icon name="share" color="accent" />}
             onPress={() => share.mutate(path)}
-          />
+          >
+            <AppText variant="caption" color="secondaryText">
+              {formatCount(rowCount, "row")} · saved {formatDateTime(createdAtMs)}
+            </AppText>
+          </Row>
         ))}
       </Section>
       {share.isError && (

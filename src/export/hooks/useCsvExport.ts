@@ -5,6 +5,7 @@ import { ConnectionError } from "@/api/errors";
 import { TRANSIENT_QUERY } from "@/api/queryClient";
 import { queryKeys } from "@/api/queryKeys";
 import type { ExportQuery } from "@/api/types";
+import { resolvePeriod } from "@/dateRanges/periods";
 import { buildExportQuery, buildFileName, type ExportSelection } from "@/export/exportRequest";
 import { recordExport } from "@/export/recentExports";
 import { useServices } from "@/services/context";
@@ -34,8 +35,8 @@ export function useCsvExport(selection: ExportSelection, isSelectionValid: boole
     const { rowCount } = await fetchSummary(query);
     if (rowCount === 0) throw new Error("No readings in this period.");
 
-    const fileName = buildFileName(selection, createdAtMs);
-    const path = `${createdAtMs}/${fileName}`;
+    const range = resolvePeriod(selection.period, createdAtMs);
+    const path = `${createdAtMs}/${buildFileName(selection.buoy, range)}`;
     const url = `${serverUrl}/export.csv?${new URLSearchParams(query)}`;
     await files
       .downloadFile({
@@ -48,7 +49,8 @@ export function useCsvExport(selection: ExportSelection, isSelectionValid: boole
       .catch(() => {
         throw new ConnectionError("The download didn’t finish, so no file was saved.");
       });
-    await recordExport({ path, fileName, rowCount, createdAtMs }, files);
+    const buoyName = selection.buoy?.name ?? "All buoys";
+    await recordExport({ path, buoyName, range, rowCount, createdAtMs }, files);
     playSuccessHaptic();
     await files.shareFile(path);
   }

@@ -4,13 +4,7 @@ import { z } from "zod";
 import { createApiClient, type ServerAddress } from "@/api/client";
 import { useFormActions } from "@/forms/useFormActions";
 import { useServices } from "@/services/context";
-import {
-  loadServerAddress,
-  normalizeServerUrl,
-  storeServerAddress,
-  useServerAddress,
-} from "@/settings/serverAddress";
-import { closeScreen } from "@/ui/navigation";
+import { normalizeServerUrl, storeServerAddress, useServerAddress } from "@/settings/serverAddress";
 
 const serverFormSchema = z.object({
   serverUrl: z
@@ -23,8 +17,8 @@ const serverFormSchema = z.object({
     .regex(/^[!-~]*$/, "A token has no spaces or accented letters."),
 });
 
-/** Saves an address only after the server there has accepted a request. */
-export function useServerForm() {
+/** Stores an address only after the server there has accepted a request. */
+export function useServerForm(onStored: () => void) {
   const services = useServices();
   const savedAddress = useServerAddress();
   const form = useForm({
@@ -41,10 +35,7 @@ export function useServerForm() {
 
   const actions = useFormActions(form, checkAndStoreAddress, {
     failureTitle: "Couldn’t connect",
-    onSuccess() {
-      if (savedAddress.serverUrl) closeScreen();
-      loadServerAddress(services);
-    },
+    onSuccess: onStored,
   });
   return { control: form.control, actions };
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { getAnnotationRange } from "@/annotations/formatting";
 import { useAnnotations } from "@/annotations/hooks/useAnnotations";
 import type { NumericParameterName } from "@/api/types";
-import TimeSeriesChart, { PLOT_HEIGHT } from "@/charts/components/TimeSeriesChart";
+import TimeSeriesChart, { MIN_PLOT_HEIGHT } from "@/charts/components/TimeSeriesChart";
 import type { ChartInteraction } from "@/charts/hooks/useChartGestures";
 import { getSpanMs, getTimeRatio, zoomViewport } from "@/charts/viewport";
 import { describePeriod } from "@/dateRanges/periods";
@@ -108,5 +108,5 @@ export default function ChartCard({
 
 const styles = StyleSheet.create({
   zoomButtons: { flexDirection: "row", marginRight: -8 },
-  chart: { minHeight: PLOT_HEIGHT, marginRight: -6 },
+  chart: { minHeight: MIN_PLOT_HEIGHT, marginRight: -6 },
 });

@@ -4,7 +4,7 @@ import type { Buoy, ParameterName } from "@/api/types";
 import { useBuoys } from "@/buoys/hooks/useBuoys";
 import PeriodPicker from "@/dateRanges/components/PeriodPicker";
 import { getPeriodError, serializePeriod, type Period } from "@/dateRanges/periods";
-import { PARAMETER_OPTIONS, PARAMETERS } from "@/parameters/definitions";
+import { PARAMETER_NAMES, PARAMETERS } from "@/parameters/definitions";
 import { buildSubjects, NO_COMPARISON } from "@/trends/comparison";
 import ComparisonSheet from "@/trends/components/ComparisonSheet";
 import HealthTrend from "@/trends/components/HealthTrend";
@@ -13,9 +13,10 @@ import ChipBar from "@/ui/ChipBar";
 import HeaderButton from "@/ui/HeaderButton";
 import ScrollScreen from "@/ui/ScrollScreen";
 
-const PARAMETER_CHIPS = PARAMETER_OPTIONS.map((option) => ({
-  ...option,
-  icon: PARAMETERS[option.value].icon,
+const PARAMETER_CHIPS = PARAMETER_NAMES.map((value) => ({
+  value,
+  label: PARAMETERS[value].label,
+  icon: PARAMETERS[value].icon,
 }));
 const DEFAULT_PERIOD: Period = { kind: "24h" };
 
