@@ -24,11 +24,16 @@ export function splitCells(line: string, delimiter: string): string[] | null {
   }
 }
 
+/** "TEMP_C", "Temp C" and "Temp (C)" all give "temp_c". */
+function normalizeColumnName(cell: string): string {
+  return (cell.toLowerCase().match(/[\p{L}\d]+/gu) ?? [cell]).join("_");
+}
+
 /** Returns null unless one of the cells of `line` is "timestamp". */
 export function parseHeader(line: string): Header | null {
   if (!/timestamp/i.test(line)) return null;
   for (const delimiter of DELIMITERS) {
-    const cells = splitCells(line.toLowerCase(), delimiter);
+    const cells = splitCells(line, delimiter)?.map(normalizeColumnName);
     if (cells?.includes("timestamp")) {
       return { delimiter, columnNames: dropRightWhile(cells, (cell) => cell === "") };
     }

@@ -33,6 +33,7 @@ describe("gives the result of a clean file", () => {
     ["semicolons and decimal commas", CLEAN_CSV.replaceAll(",", ";").replaceAll(".", ",")],
     ["tabs", CLEAN_CSV.replaceAll(",", "\t")],
     ["an uppercase, padded header", CLEAN_CSV.toUpperCase().replaceAll(",", " , ")],
+    ["spaces in column names", CLEAN_CSV.replaceAll("_", " ")],
     ["reordered columns", buildCsv(ROWS, CSV_HEADER.split(",").reverse().join(","))],
     ["an unknown column", buildCsv(ROWS, `record,${CSV_HEADER}`)],
     ["trailing delimiters", CLEAN_CSV.replaceAll("\n", ",,\n")],
