@@ -31,7 +31,7 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.recommended,
   {
-    files: ["src/**", "dev/**", "bench/**", "scripts/**"],
+    files: ["{src,dev,bench,scripts}/**/*.ts"],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
   },

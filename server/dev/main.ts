@@ -1,10 +1,7 @@
 import { fileURLToPath } from "node:url";
-import pretty from "pino-pretty";
 import { parseConfig } from "@/config";
 import { runEntryPoint, waitForShutdownSignal } from "@/lifecycle";
-import { createLogger } from "@/logger";
 import { startPeriodicTask } from "@/periodicTask";
-import { startServer } from "@/server";
 import { SECOND_MS } from "@/time";
 import { requestJson } from "./apiClient";
 import {
@@ -22,6 +19,7 @@ import {
   registerSimulatedFleet,
   SIMULATION_BASE_PATH,
 } from "./simulator/simulation";
+import { startServerFromSource } from "./sourceServer";
 
 const FTP_PORT = 2121;
 const FTP_DIRECTORY = fileURLToPath(new URL(".data", import.meta.url));
@@ -47,9 +45,8 @@ await runEntryPoint(async () => {
   });
   await prepareDatabase(config.DATABASE_URL);
 
-  const logger = createLogger(config.LOG_LEVEL, pretty());
   const ftp = await startFtpStandIn(FTP_DIRECTORY, FTP_PORT);
-  const server = await startServer(config, logger, PREVIEW_ORIGINS);
+  const server = await startServerFromSource(config, PREVIEW_ORIGINS);
   const apiUrl = `http://${LOOPBACK_HOST}:${server.port}`;
 
   async function uploadAndSync() {
@@ -57,9 +54,7 @@ await runEntryPoint(async () => {
   }
   await uploadAndSync();
   if (!isEmptyStart) await registerSimulatedFleet(apiUrl, ftp.port);
-  const simulator = startPeriodicTask(10 * SECOND_MS, uploadAndSync, (err) =>
-    logger.error({ err }, "Simulated upload failed"),
-  );
+  const simulator = startPeriodicTask(10 * SECOND_MS, uploadAndSync, console.error);
 
   console.log(`API ready at ${apiUrl}`);
   console.log(

@@ -61,13 +61,10 @@ export async function startListeningProcess(
 
 export type ServerProcess = ListeningProcess & { url: string };
 
-/** Runs the production entry point in a process of its own, by default from its source. */
-export async function startServerProcess(
-  environment: NodeJS.ProcessEnv,
-  nodeArgs = ["--import", "tsx", "src/main.ts"],
-): Promise<ServerProcess> {
+/** Runs the production build in a process of its own. */
+export async function startServerProcess(environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
   const port = await findFreePort();
-  const server = await startListeningProcess(port, process.execPath, nodeArgs, {
+  const server = await startListeningProcess(port, process.execPath, ["dist/main.js"], {
     ENCRYPTION_KEY: DEV_ENCRYPTION_KEY,
     HOST: LOOPBACK_HOST,
     PORT: String(port),

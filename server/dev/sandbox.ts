@@ -5,13 +5,12 @@ import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { parseConfig } from "@/config";
 import { runEntryPoint } from "@/lifecycle";
-import { createLogger } from "@/logger";
-import { startServer } from "@/server";
 import { waitUntilSynced } from "./apiClient";
 import { createTemporaryDatabase, DEV_ENCRYPTION_KEY, dropDatabase } from "./database";
 import { FTP_LOGIN, startFtpStandIn } from "./ftpStandIn";
 import { findFreePort, LOOPBACK_HOST } from "./network";
 import { advanceSimulation, registerSimulatedFleet } from "./simulator/simulation";
+import { startServerFromSource } from "./sourceServer";
 
 // The end-to-end tests' server, with a temporary database and FTP directory. It prints its
 // addresses as one line of JSON and runs until its standard input closes.
@@ -28,10 +27,11 @@ await runEntryPoint(async () => {
     ENCRYPTION_KEY: DEV_ENCRYPTION_KEY,
     ALERT_WEBHOOK_URL: options.webhook,
     PORT: "0",
+    LOG_LEVEL: "error",
   });
   const directory = await mkdtemp(join(tmpdir(), "neritic-sandbox-"));
   const ftp = await startFtpStandIn(directory, await findFreePort());
-  const server = await startServer(config, createLogger("error", process.stderr), options.origin);
+  const server = await startServerFromSource(config, options.origin);
   const apiUrl = `http://${LOOPBACK_HOST}:${server.port}`;
 
   if (options.simulate) {

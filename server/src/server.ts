@@ -2,18 +2,20 @@ import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { getRequestListener } from "@hono/node-server";
-import type { Logger } from "pino";
 import { startAlertScheduler } from "@/alerts/scheduler";
 import { createApp } from "@/app";
 import type { Config } from "@/config";
 import { createContext } from "@/context";
 import { assertMigrated } from "@/db/migrations";
-import { startSyncScheduler } from "@/sync/scheduler";
+import { createLogger } from "@/logger";
+import { startSyncThread } from "@/sync/syncThread";
 import { MINUTE_MS, SECOND_MS } from "@/time";
 
 const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
 /** Frees the database connection of an export whose client has stopped reading. */
 const SOCKET_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+type ServerOptions = { syncWorkerUrl: URL; allowedOrigins?: string[] };
 
 export type RunningServer = { port: number; stop: () => Promise<void> };
 
@@ -27,10 +29,10 @@ async function closeHttpServer(server: Server): Promise<void> {
 /** Starts the API and the sync and alert schedulers. */
 export async function startServer(
   config: Config,
-  logger: Logger,
-  allowedOrigins?: string[],
+  { syncWorkerUrl, allowedOrigins }: ServerOptions,
 ): Promise<RunningServer> {
   await assertMigrated(config.DATABASE_URL);
+  const logger = createLogger(config.LOG_LEVEL);
   const context = createContext({
     config,
     logger,
@@ -47,7 +49,7 @@ export async function startServer(
   logger.info({ host: config.HOST, port }, "Server listening");
 
   const alertScheduler = startAlertScheduler(context);
-  const syncScheduler = startSyncScheduler(context, alertScheduler.trigger);
+  const syncScheduler = startSyncThread(syncWorkerUrl, config, alertScheduler.trigger);
   syncScheduler.trigger();
 
   return {

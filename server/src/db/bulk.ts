@@ -1,6 +1,9 @@
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { chunk } from "es-toolkit";
 import type { Database } from "@/db/client";
+
+const MAX_ROWS_PER_STATEMENT = 10_000;
 
 /** Binds `values` as one array parameter of the type of `column`. */
 export function bindArray(column: PgColumn, values: readonly unknown[]): SQL {
@@ -30,24 +33,20 @@ export async function insertRows<Table extends PgTable>(
   rows: Table["$inferInsert"][],
   conflictColumns?: PgColumn[],
 ): Promise<void> {
-  if (rows.length === 0) return;
   const fields = Object.entries<PgColumn>(getTableColumns(table)).filter(
     ([, column]) => !column.hasDefault,
   );
   const columns = fields.map(([, column]) => column);
-  const arrays = fields.map(([field, column]) =>
-    bindArray(
-      column,
-      rows.map((row: Record<string, unknown>) => row[field]),
-    ),
-  );
-  const statement = sql`
-    insert into ${table} (${joinColumnNames(columns)})
-    select * from unnest(${sql.join(arrays, sql`, `)})`;
-  if (conflictColumns) {
-    statement.append(sql`
-      on conflict (${joinColumnNames(conflictColumns)}) do update
-      set (${joinColumnNames(columns)}) = (${joinColumnNames(columns, "excluded.")})`);
+  const conflictClause =
+    conflictColumns &&
+    sql`on conflict (${joinColumnNames(conflictColumns)}) do update
+      set (${joinColumnNames(columns)}) = (${joinColumnNames(columns, "excluded.")})`;
+
+  for (const rowChunk of chunk<Record<string, unknown>>(rows, MAX_ROWS_PER_STATEMENT)) {
+    const getValues = (field: string) => rowChunk.map((row) => row[field]);
+    const arrays = fields.map(([field, column]) => bindArray(column, getValues(field)));
+    await db.execute(sql`
+      insert into ${table} (${joinColumnNames(columns)})
+      select * from unnest(${sql.join(arrays, sql`, `)}) ${conflictClause}`);
   }
-  await db.execute(statement);
 }

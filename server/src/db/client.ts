@@ -8,6 +8,16 @@ import { SECOND_MS } from "@/time";
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
+const SESSION_OPTIONS = [
+  // The planner overestimates the trend query. It would compile it for longer than it runs, and
+  // prefer bitmap scans with a sort to index scans.
+  "jit=off",
+  "random_page_cost=1.1",
+  // Releases the advisory locks of a replica whose machine has vanished, within two minutes.
+  "tcp_keepalives_idle=30",
+  "tcp_keepalives_interval=10",
+];
+
 /** A pool, a single connection or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
@@ -20,6 +30,9 @@ export function createPool(databaseUrl: string, logger: Logger, options: PoolOpt
     max: options.maxConnectionCount,
     statement_timeout: options.statementTimeoutMs,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: SESSION_OPTIONS.map((option) => `-c ${option}`).join(" "),
+    // Longer than the app's poll interval, so that a poll does not wait for a new connection.
+    idleTimeoutMillis: 120 * SECOND_MS,
     keepAlive: true,
   });
   // An "error" event without a listener terminates the process. The pool listens only to idle

@@ -9,7 +9,7 @@ import { COLUMNS, type ColumnName } from "@/parameters";
 
 /** ISO 8601 in UTC, with milliseconds only where they are not zero. */
 const TIMESTAMP_CELL = sql`replace(
-  to_char(${readings.ts} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), '.000Z', 'Z')`;
+  to_char(${readings.ts} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), '.000Z', 'Z')`;
 
 /** Prefixes an apostrophe to text that a spreadsheet would run as a formula, except numbers. */
 function escapeFormula(column: PgColumn): SQL {

@@ -27,7 +27,8 @@ const PROBLEM_TEXTS: Record<ProblemKind, ProblemText> = {
   },
   file_too_large: {
     title: "File too large",
-    reason: "The file was skipped because it is larger than 50 MB. Split it into smaller files.",
+    reason:
+      "The file was skipped because it has more than 50 MB or a million lines. Split it into smaller files.",
   },
   malformed_row: {
     title: "Incomplete or damaged row",

@@ -13,10 +13,18 @@ export type ParsedFile = {
   fileProblem?: ParseProblem;
 };
 
-function readLines(content: Uint8Array): Line[] {
-  return legacyHookDecode(content)
-    .split(/\r\n|\r|\n/)
-    .map((text, index, texts) => ({
+export const OVERSIZED_FILE: ParsedFile = {
+  rows: [],
+  skippedRows: [],
+  fileProblem: { kind: "file_too_large" },
+};
+
+/** Bounds the memory for a file of very short lines. */
+const MAX_LINE_COUNT = 1_000_000;
+
+function listNonEmptyLines(texts: string[]): Line[] {
+  return texts
+    .map((text, index) => ({
       text,
       number: index + 1,
       isTerminated: index < texts.length - 1,
@@ -36,8 +44,11 @@ function describeLine(line: Line, kind: ParseProblem["kind"]): ParseProblem {
 
 /** Parses a logger's CSV file. Invalid content is reported in the result and never throws. */
 export function parseLoggerFile(content: Uint8Array, options: TimestampOptions): ParsedFile {
+  const texts = legacyHookDecode(content).split(/\r\n|\r|\n/, MAX_LINE_COUNT + 1);
+  if (texts.length > MAX_LINE_COUNT) return OVERSIZED_FILE;
+
   const file: ParsedFile = { rows: [], skippedRows: [] };
-  const lines = readLines(content);
+  const lines = listNonEmptyLines(texts);
   // A logger that appends after a restart repeats its title lines along with the header.
   const titleTexts = new Set<string>();
   let header: Header | null = null;

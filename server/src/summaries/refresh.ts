@@ -44,9 +44,15 @@ async function findLastFix(db: Database, buoyId: string) {
   return fix;
 }
 
-async function loadSummary(db: Database, buoy: BuoyRow, lastRecordAt: Date, lastFixAt: Date) {
+async function loadSummary(
+  db: Database,
+  buoy: BuoyRow,
+  { lastRecordAt, lastFixAt, changedAt }: Record<"lastRecordAt" | "lastFixAt" | "changedAt", Date>,
+) {
   const valueWindow = { from: addMs(lastRecordAt, -VALUE_WINDOW_MS), to: lastRecordAt };
   const fixWindow = { from: addMs(lastFixAt, -FIX_WINDOW_MS), to: lastFixAt };
+  const isOlderThanSummary = changedAt < valueWindow.from && changedAt < fixWindow.from;
+  if (isOlderThanSummary) return buoy.summary;
   const rows = await db
     .select()
     .from(readings)
@@ -64,11 +70,16 @@ export async function refreshBuoyState(
 ): Promise<void> {
   await refreshInferredStarts(db, buoy, change.range);
   const lastRecordAt = await findLastRecordTime(db, buoy.id);
+  if (!lastRecordAt) return;
+
   // For a buoy without GPS, the search for a fix would scan its whole history.
   const hasAnyFix = change.hasNewFix || buoy.lastFixAt !== null;
   const lastFix = hasAnyFix ? await findLastFix(db, buoy.id) : undefined;
-  const summary =
-    lastRecordAt && (await loadSummary(db, buoy, lastRecordAt, lastFix?.ts ?? lastRecordAt));
+  const summary = await loadSummary(db, buoy, {
+    lastRecordAt,
+    lastFixAt: lastFix?.ts ?? lastRecordAt,
+    changedAt: change.range.to,
+  });
 
   await db
     .update(buoys)

@@ -9,10 +9,10 @@ import {
   type SourceRow,
 } from "@/db/schema";
 import type { Conflict } from "@/sync/duplicates";
-import type { DownloadedFile } from "@/sync/fileReader";
+import type { ParsedDownload } from "@/sync/fileReader";
 import { importReadings } from "@/sync/readingImport";
 
-function buildSyncedFile(source: SourceRow, { listing, modifiedAt, content }: DownloadedFile) {
+function buildSyncedFile(source: SourceRow, { listing, modifiedAt, content }: ParsedDownload) {
   return {
     sourceId: source.id,
     buoyId: listing.buoyId,
@@ -27,7 +27,7 @@ function buildSyncedFile(source: SourceRow, { listing, modifiedAt, content }: Do
   };
 }
 
-function listFileProblems(sourceId: string, { listing, content }: DownloadedFile) {
+function listFileProblems(sourceId: string, { listing, content }: ParsedDownload) {
   const problems = content.fileProblem
     ? [content.fileProblem]
     : content.skippedRows.concat(content.rows.flatMap((row) => row.rejectedCells));
@@ -51,7 +51,7 @@ function buildConflictProblem(sourceId: string, conflict: Conflict): NewImportPr
 async function storeFileResults(
   db: Database,
   source: SourceRow,
-  files: DownloadedFile[],
+  files: ParsedDownload[],
   conflicts: Conflict[],
 ) {
   const syncedRows = files.map((file) => buildSyncedFile(source, file));
@@ -71,7 +71,7 @@ async function storeFileResults(
  * Commits the readings, problems and SyncedFile rows of `files` in one transaction. Drops the
  * files of a buoy that was deleted, moved or given another code after they were listed.
  */
-export function importBatch(db: Database, source: SourceRow, files: DownloadedFile[]) {
+export function importBatch(db: Database, source: SourceRow, files: ParsedDownload[]) {
   const buoyIds = [...new Set(files.map((file) => file.listing.buoyId))];
   return db.transaction(async (transaction) => {
     const lockedBuoys = await transaction
@@ -80,7 +80,7 @@ export function importBatch(db: Database, source: SourceRow, files: DownloadedFi
       .where(and(eq(buoys.sourceId, source.id), matchAny(buoys.id, buoyIds)))
       .for("no key update");
 
-    const importedFiles: DownloadedFile[][] = [];
+    const importedFiles: ParsedDownload[][] = [];
     const conflicts: Conflict[][] = [];
     for (const buoy of lockedBuoys) {
       const buoyFiles = files.filter(

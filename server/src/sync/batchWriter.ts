@@ -1,12 +1,12 @@
 import type { DownloadedFile } from "@/sync/fileReader";
 
-const MAX_BATCH_LINE_COUNT = 5000;
+const MAX_BATCH_BYTES = 256 * 1024;
 const MAX_BATCH_DELAY_MS = 500;
 
 /** Groups downloaded files into batches and writes one batch while the next one downloads. */
 export class BatchWriter {
   private files: DownloadedFile[] = [];
-  private lineCount = 0;
+  private byteCount = 0;
   private flushTimer: NodeJS.Timeout | undefined;
   /** Stays rejected after a failed write, so that every later `flush` rejects too. */
   private lastWrite = Promise.resolve();
@@ -17,9 +17,9 @@ export class BatchWriter {
   /** Waits while the database is a full batch behind, which bounds memory use. */
   async add(file: DownloadedFile): Promise<void> {
     this.files.push(file);
-    this.lineCount += 1 + file.content.rows.length + file.content.skippedRows.length;
+    this.byteCount += file.bytes?.length ?? 0;
     this.flushTimer ??= setTimeout(() => this.enqueueBatch(), MAX_BATCH_DELAY_MS);
-    if (this.lineCount < MAX_BATCH_LINE_COUNT && !this.hasFailed) return;
+    if (this.byteCount < MAX_BATCH_BYTES && !this.hasFailed) return;
 
     const previousWrite = this.lastWrite;
     this.enqueueBatch();
@@ -36,7 +36,7 @@ export class BatchWriter {
     clearTimeout(this.flushTimer);
     this.flushTimer = undefined;
     this.files = [];
-    this.lineCount = 0;
+    this.byteCount = 0;
     if (files.length === 0) return;
 
     this.lastWrite = this.lastWrite.then(() => this.writeBatch(files));

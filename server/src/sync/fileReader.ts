@@ -1,33 +1,37 @@
 import type { FtpConnection } from "@/ftp/connection";
 import { matchesModifiedTime } from "@/ftp/modifiedTimes";
 import { downloadFile, fetchExactTime, MAX_FILE_BYTES } from "@/ftp/transfers";
-import { parseLoggerFile, type ParsedFile } from "@/parser/files";
+import { OVERSIZED_FILE, parseLoggerFile, type ParsedFile } from "@/parser/files";
 import type { PendingFile } from "@/sync/changeDetection";
 
-export type DownloadedFile = { listing: PendingFile; modifiedAt: Date; content: ParsedFile };
+type FileVersion = { listing: PendingFile; modifiedAt: Date };
 
-const OVERSIZED_CONTENT: ParsedFile = {
-  rows: [],
-  skippedRows: [],
-  fileProblem: { kind: "file_too_large" },
-};
+/** `bytes` is null for a file above the size limit. */
+export type DownloadedFile = FileVersion & { bytes: Buffer | null };
+export type ParsedDownload = FileVersion & { content: ParsedFile };
 
-/** Downloads and parses `file`. Returns null when its exact time proves it unchanged. */
-export async function readPendingFile(
+/** Returns null when the exact time of `file` proves it unchanged. */
+export async function downloadPendingFile(
   connection: FtpConnection,
   file: PendingFile,
-  utcOffsetMin: number,
-  now: Date,
 ): Promise<DownloadedFile | null> {
   // The time is read before the content, so that a write in between is detected next time.
   const exactTime = file.needsExactTime ? await fetchExactTime(connection, file.path) : null;
   const time = exactTime ?? file.listedTime;
   if (file.syncedModifiedAt && matchesModifiedTime(file.syncedModifiedAt, time)) return null;
 
-  if (file.size > MAX_FILE_BYTES) {
-    return { listing: file, modifiedAt: time.date, content: OVERSIZED_CONTENT };
-  }
-  const bytes = await downloadFile(connection, file.path, file.size);
-  const content = parseLoggerFile(bytes, { fileDateMs: file.dateMs, utcOffsetMin, now });
-  return { listing: file, modifiedAt: time.date, content };
+  const bytes =
+    file.size > MAX_FILE_BYTES ? null : await downloadFile(connection, file.path, file.size);
+  return { listing: file, modifiedAt: time.date, bytes };
+}
+
+export function parseDownload(
+  { listing, modifiedAt, bytes }: DownloadedFile,
+  utcOffsetMin: number,
+  now: Date,
+): ParsedDownload {
+  const content = bytes
+    ? parseLoggerFile(bytes, { fileDateMs: listing.dateMs, utcOffsetMin, now })
+    : OVERSIZED_FILE;
+  return { listing, modifiedAt, content };
 }

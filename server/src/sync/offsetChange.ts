@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { bindArray } from "@/db/bulk";
 import type { Database } from "@/db/client";
 import { readings, systemStartEvents } from "@/db/schema";
-import type { DownloadedFile } from "@/sync/fileReader";
+import type { ParsedDownload } from "@/sync/fileReader";
 import { addMs, MINUTE_MS } from "@/time";
 
 /**
@@ -12,7 +12,7 @@ import { addMs, MINUTE_MS } from "@/time";
  */
 export async function deleteRowsOfPreviousOffset(
   db: Database,
-  { listing, content }: DownloadedFile,
+  { listing, content }: ParsedDownload,
   utcOffsetMin: number,
 ): Promise<Date[]> {
   const previousOffsetMin = listing.syncedUtcOffsetMin ?? utcOffsetMin;

@@ -5,11 +5,11 @@ import type { Database } from "@/db/client";
 import { readings, systemStartEvents, type BuoyRow, type ReadingRow } from "@/db/schema";
 import { refreshBuoyState } from "@/summaries/refresh";
 import { resolveDuplicates, type Conflict } from "@/sync/duplicates";
-import type { DownloadedFile } from "@/sync/fileReader";
+import type { ParsedDownload } from "@/sync/fileReader";
 import { deleteRowsOfPreviousOffset } from "@/sync/offsetChange";
 import type { TimeRange } from "@/time";
 
-function buildReadingRows({ listing, content }: DownloadedFile): ReadingRow[] {
+function buildReadingRows({ listing, content }: ParsedDownload): ReadingRow[] {
   return content.rows.map((row) => ({
     buoyId: listing.buoyId,
     ts: row.ts,
@@ -22,7 +22,7 @@ function buildReadingRows({ listing, content }: DownloadedFile): ReadingRow[] {
 }
 
 /** Includes the events of superseded rows. */
-async function storeStartEvents(db: Database, buoyId: string, files: DownloadedFile[]) {
+async function storeStartEvents(db: Database, buoyId: string, files: ParsedDownload[]) {
   const events = files
     .flatMap((file) => file.content.rows)
     .flatMap(({ ts, utcOffsetMin, startKind }) =>
@@ -48,7 +48,7 @@ function getEnclosingRange(times: Date[]): TimeRange {
 export async function importReadings(
   db: Database,
   buoy: BuoyRow,
-  files: DownloadedFile[],
+  files: ParsedDownload[],
   utcOffsetMin: number,
 ): Promise<Conflict[]> {
   const incomingRows = files.flatMap(buildReadingRows);

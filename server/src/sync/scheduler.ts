@@ -9,8 +9,8 @@ import { SECOND_MS } from "@/time";
 const POLL_INTERVAL_MS = SECOND_MS;
 const ERROR_BACKOFF_MS = 2 * SECOND_MS;
 
-/** Syncs each due source independently of the others, and calls `onSyncEnd` after each sync. */
-export function startSyncScheduler(context: ServerContext, onSyncEnd: () => void): PeriodicTask {
+/** Syncs each due source independently of the others. */
+export function startSyncScheduler(context: ServerContext): PeriodicTask {
   const { db, logger, getNow } = context;
   const runningSyncs = new Map<string, Promise<void>>();
   const shutdown = new AbortController();
@@ -19,7 +19,7 @@ export function startSyncScheduler(context: ServerContext, onSyncEnd: () => void
   async function syncWhileDue(sourceId: string) {
     try {
       while (!shutdown.signal.aborted && (await syncSource(context, sourceId, shutdown.signal))) {
-        onSyncEnd();
+        context.wakeAlertScheduler();
       }
     } catch (err) {
       logger.error({ err, sourceId }, "Sync failed");

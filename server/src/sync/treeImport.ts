@@ -5,7 +5,7 @@ import type { FtpConnectionPool } from "@/ftp/connectionPool";
 import { compareFilePaths } from "@/parser/fileName";
 import type { BatchWriter } from "@/sync/batchWriter";
 import { findPendingFiles, type PendingFile } from "@/sync/changeDetection";
-import { readPendingFile } from "@/sync/fileReader";
+import { downloadPendingFile } from "@/sync/fileReader";
 import { buildRecentScope, isInScope, type ScanScope } from "@/sync/scanScope";
 import type { SyncMonitor } from "@/sync/syncMonitor";
 import type { TreeScanner } from "@/sync/treeScanner";
@@ -41,8 +41,7 @@ async function importQueuedFiles(run: SyncRun, files: PendingFile[]) {
   await pool.drainQueue({
     queue: files.sort((first, second) => compareFilePaths(first.path, second.path)),
     shouldPause: monitor.startDownloadPhase(),
-    transferItem: (connection, file) =>
-      readPendingFile(connection, file, source.utcOffsetMin, context.getNow()),
+    transferItem: downloadPendingFile,
     onSuccess: async (_file, downloadedFile) => {
       if (downloadedFile) await writer.add(downloadedFile);
       else monitor.totalFileCount--;

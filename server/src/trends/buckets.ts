@@ -16,16 +16,29 @@ function convertToEpochMs(timestamp: SQL | PgColumn): SQL<number> {
   return sql<number>`round(date_part('epoch', ${timestamp}) * 1000)`;
 }
 
-/** Returns one bucket per reading, or null when there are more than `MAX_POINT_COUNT`. */
-async function loadSingleReadingBuckets(db: Database, series: Series): Promise<Bucket[] | null> {
+/** `valueCount` stops one above `MAX_POINT_COUNT`. */
+async function loadExtent(db: Database, { buoyId, range, isIncluded }: Series) {
+  const isInRange = matchReadings(buoyId, range);
+  const firstValues = sql`select from ${readings} where ${isInRange} and ${isIncluded} order by ts limit ${MAX_POINT_COUNT + 1}`;
+  const rows = await db
+    .select({
+      firstAt: min(readings.ts),
+      lastAt: max(readings.ts),
+      valueCount: sql<number>`(select count(*)::int from (${firstValues}) as first_values)`,
+    })
+    .from(readings)
+    .where(isInRange);
+  return getOnlyRow(rows);
+}
+
+async function loadSingleReadingBuckets(db: Database, series: Series): Promise<Bucket[]> {
   const { buoyId, range, column, isIncluded } = series;
   const rows = await db
     .select({ time: convertToEpochMs(readings.ts), value: sql<number>`${column}` })
     .from(readings)
     .where(and(matchReadings(buoyId, range), isIncluded))
     .orderBy(readings.ts)
-    .limit(MAX_POINT_COUNT + 1);
-  if (rows.length > MAX_POINT_COUNT) return null;
+    .limit(MAX_POINT_COUNT);
 
   return rows.map(({ time, value }) => ({
     count: 1,
@@ -70,16 +83,9 @@ async function loadPartition(db: Database, series: Series, startAt: Date, bucket
 
 /** The buckets divide the time span that has readings, which may be a small part of the range. */
 export async function loadBuckets(db: Database, series: Series): Promise<Bucket[]> {
-  const singleReadingBuckets = await loadSingleReadingBuckets(db, series);
-  if (singleReadingBuckets) return singleReadingBuckets;
-
-  const { firstAt, lastAt } = getOnlyRow(
-    await db
-      .select({ firstAt: min(readings.ts), lastAt: max(readings.ts) })
-      .from(readings)
-      .where(matchReadings(series.buoyId, series.range)),
-  );
-  if (!firstAt || !lastAt) return [];
+  const { firstAt, lastAt, valueCount } = await loadExtent(db, series);
+  if (!firstAt || !lastAt || valueCount === 0) return [];
+  if (valueCount <= MAX_POINT_COUNT) return loadSingleReadingBuckets(db, series);
 
   const bucketMs = Math.ceil((getElapsedMs(firstAt, lastAt) + 1) / BUCKET_COUNT);
   const partitions = Array.from({ length: PARTITION_COUNT }, (_, index) =>

@@ -20,8 +20,8 @@ export type Bucket = {
 /** Returns each bucket's minimum and maximum at their own timestamps, in time order. */
 export function buildPoints(buckets: Bucket[], gapThresholdMs: number): TrendPoint[] {
   return buckets.flatMap((bucket, index) => {
-    const minPoint: TrendPoint = { ts: new Date(bucket.minTime), value: bucket.min };
-    const maxPoint: TrendPoint = { ts: new Date(bucket.maxTime), value: bucket.max };
+    const minPoint: TrendPoint = { ts: new Date(bucket.minTime).toISOString(), value: bucket.min };
+    const maxPoint: TrendPoint = { ts: new Date(bucket.maxTime).toISOString(), value: bucket.max };
     const [firstPoint, secondPoint] =
       bucket.minTime <= bucket.maxTime ? [minPoint, maxPoint] : [maxPoint, minPoint];
 

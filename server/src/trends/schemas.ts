@@ -17,7 +17,7 @@ const excludedCountSchema = z
 
 const trendPointSchema = z
   .object({
-    ts: z.date(),
+    ts: z.iso.datetime(),
     value: z.number(),
     isAfterGap: z.literal(true).optional().describe("The line breaks before this point."),
   })

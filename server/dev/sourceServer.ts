@@ -1,0 +1,13 @@
+import type { Config } from "@/config";
+import { startServer, type RunningServer } from "@/server";
+
+/** Starts the server from its TypeScript source, open to the web pages of `allowedOrigins`. */
+export function startServerFromSource(
+  config: Config,
+  allowedOrigins?: string[],
+): Promise<RunningServer> {
+  return startServer(config, {
+    allowedOrigins,
+    syncWorkerUrl: new URL("syncWorkerLoader.js", import.meta.url),
+  });
+}
