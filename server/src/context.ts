@@ -35,7 +35,7 @@ export function createContext(options: ContextOptions): ServerContext {
       statementTimeoutMs,
     });
   const requestPool = openPool(12, 15 * SECOND_MS);
-  const exportPool = openPool(4, 60 * MINUTE_MS);
+  const exportPool = openPool(4, 10 * MINUTE_MS);
   const lockPool = openPool(MAX_CONCURRENT_SYNC_COUNT + 1, 5 * MINUTE_MS);
 
   return {

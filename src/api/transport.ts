@@ -1,12 +1,12 @@
 import { ApiError, ConnectionError } from "@/api/errors";
 import type { ErrorBody } from "@/api/types";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
 /** The timeout covers the body too, which can stall on a weak signal. */
-async function fetchText(fetch: Fetch, request: Request) {
+async function fetchJsonText(fetch: Fetch, request: Request) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
@@ -16,7 +16,11 @@ async function fetchText(fetch: Fetch, request: Request) {
       body: (await request.text()) || undefined,
       signal: controller.signal,
     });
-    return { response, text: await response.text() };
+    const text = await response.text();
+    // Rejects the HTML of a captive portal or a reverse proxy, and a body that was cut off, which
+    // Android reports as complete.
+    if (response.status !== 204 && response.status !== 304) JSON.parse(text);
+    return { response, text };
   } catch {
     throw controller.signal.aborted
       ? new ConnectionError("The server didn’t answer within 15 seconds.")
@@ -34,11 +38,9 @@ export function createTransport(fetch: Fetch) {
     const cachedBody = request.method === "GET" ? cachedBodiesByUrl.get(request.url) : undefined;
     if (cachedBody) request.headers.set("If-None-Match", cachedBody.etag);
 
-    const { response, text } = await fetchText(fetch, request);
+    const { response, text } = await fetchJsonText(fetch, request);
     if (response.status === 304 && cachedBody) return new Response(cachedBody.text);
     if (response.status === 204) return new Response(null, { status: 204 });
-    // HTML comes from a captive portal, or from a reverse proxy whose upstream is down.
-    if (!response.headers.get("Content-Type")?.includes("json")) throw new ConnectionError();
     if (!response.ok) throw new ApiError(JSON.parse(text) as ErrorBody);
 
     const etag = response.headers.get("ETag");

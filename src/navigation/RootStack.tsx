@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { use } from "react";
-import { Platform } from "react-native";
 import AppEffects from "@/navigation/AppEffects";
 import { useServerAddress } from "@/settings/serverAddress";
 import { FONTS } from "@/ui/fonts";
@@ -18,9 +17,9 @@ const SCREEN_OPTIONS = {
 function buildSheetOptions(title: string) {
   return {
     title,
-    // On Android, a form sheet has no header and cannot ask before a swipe discards edits.
-    presentation: Platform.OS === "ios" ? "formSheet" : "modal",
-    sheetGrabberVisible: true,
+    // On iOS, "modal" is a native sheet too. "formSheet" has no header on Android, and on iOS it
+    // lays a scroll view out as if there were none.
+    presentation: "modal",
     headerBackVisible: false,
     headerLeft: () => <HeaderButton isIconOnly icon="close" label="Close" onPress={closeScreen} />,
   } as const;

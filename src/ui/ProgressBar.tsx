@@ -8,6 +8,7 @@ export default function ProgressBar({ label, ratio }: Props) {
   const percentage = Math.round(Math.min(1, ratio) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -18,6 +18,11 @@ test("an unchanged resource is revalidated instead of downloaded", async () => {
   expect(fetch.mock.lastCall[1].headers.get("If-None-Match")).toBe('"v1"');
 });
 
+test("a body that was cut off is a connection error", async () => {
+  const api = createClient(async () => new Response('[{"id":'));
+  await expect(api.GET("/buoys")).rejects.toThrow(ConnectionError);
+});
+
 test.each([
   ["a captive portal", 200],
   ["a reverse proxy without its upstream", 502],

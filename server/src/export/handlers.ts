@@ -4,7 +4,7 @@ import { noop } from "es-toolkit";
 import { accepts } from "hono/accepts";
 import type { ServerContext } from "@/context";
 import { openCopyStream } from "@/export/copyStream";
-import { buildCopyStatement, getExportSummary } from "@/export/queries";
+import { buildCopyStatements, getExportSummary } from "@/export/queries";
 import { exportCsvRoute, getExportSummaryRoute } from "@/export/routes";
 import { createRouter } from "@/http/router";
 
@@ -19,13 +19,13 @@ export function createExportRouter({ db, exportPool }: ServerContext) {
       c.json(await getExportSummary(db, c.req.valid("query")), 200),
     )
     .openapi(exportCsvRoute, async (c) => {
-      const copyStatement = await buildCopyStatement(db, c.req.valid("query"));
+      const copyStatements = await buildCopyStatements(db, c.req.valid("query"));
       c.header("Content-Type", "text/csv; charset=utf-8");
       c.header("Content-Disposition", 'attachment; filename="neritic-export.csv"');
       // Hono answers HEAD by discarding the body of GET unread, which would leak the connection.
       if (c.req.method === "HEAD") return c.body(null);
 
-      let stream = await openCopyStream(exportPool, copyStatement);
+      let stream = await openCopyStream(exportPool, copyStatements);
       if (accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "" })) {
         c.header("Content-Encoding", "gzip");
         stream = compressFast(stream);

@@ -1,11 +1,15 @@
 import { and, between, eq, inArray, sql, type SQL } from "drizzle-orm";
 import { PgDialect, type PgColumn } from "drizzle-orm/pg-core";
+import { range } from "es-toolkit";
 import { listExclusions, matchExcluded } from "@/annotations/exclusions";
 import { getBuoyRow } from "@/buoys/queries";
 import type { Database } from "@/db/client";
 import { buoys, readings, type AnnotationRow } from "@/db/schema";
 import type { ExportQuery } from "@/export/routes";
 import { COLUMNS, type ColumnName } from "@/parameters";
+import { DAY_MS, type TimeRange } from "@/time";
+
+const BUOY_DAYS_PER_SLICE = 50;
 
 /** ISO 8601 in UTC, with milliseconds only where they are not zero. */
 const TIMESTAMP_CELL = sql`replace(
@@ -28,41 +32,57 @@ function buildValueCell(name: ColumnName, exclusions: AnnotationRow[]): SQL {
   return sql`${cell} as ${sql.identifier(name)}`;
 }
 
+/** Naming every buoy lets PostgreSQL use the primary key for the time range. */
+function matchSelection(buoyIds: string[], { from, to }: TimeRange) {
+  return and(inArray(readings.buoyId, buoyIds), between(readings.ts, from, to));
+}
+
+function splitRange({ from, to }: TimeRange, buoyCount: number): TimeRange[] {
+  const sliceMs = Math.ceil(BUOY_DAYS_PER_SLICE / Math.max(1, buoyCount)) * DAY_MS;
+  return range(from.getTime(), to.getTime() + 1, sliceMs).map((startMs) => ({
+    from: new Date(startMs),
+    to: new Date(Math.min(startMs + sliceMs - 1, to.getTime())),
+  }));
+}
+
 async function loadSelection(db: Database, query: ExportQuery) {
   const buoyId = query.buoy === "all" ? undefined : (await getBuoyRow(db, query.buoy)).id;
-  // Naming every buoy lets PostgreSQL use the primary key for the time range.
   const selectedBuoys = await db
     .select({ id: buoys.id })
     .from(buoys)
     .where(buoyId ? eq(buoys.id, buoyId) : undefined);
-  const buoyIds = selectedBuoys.map((buoy) => buoy.id);
   return {
-    isSelected: and(inArray(readings.buoyId, buoyIds), between(readings.ts, query.from, query.to)),
+    buoyIds: selectedBuoys.map((buoy) => buoy.id),
     exclusions: await listExclusions(db, query, buoyId),
   };
 }
 
 export async function getExportSummary(db: Database, query: ExportQuery) {
-  const { isSelected, exclusions } = await loadSelection(db, query);
+  const { buoyIds, exclusions } = await loadSelection(db, query);
   return {
-    rowCount: await db.$count(readings, isSelected),
+    rowCount: await db.$count(readings, matchSelection(buoyIds, query)),
     hasExclusions: query.params.some((name) => matchExcluded(exclusions, name) !== undefined),
   };
 }
 
-/** COPY takes no bind parameters. The inlined values are UUIDs and dates, never user text. */
-export async function buildCopyStatement(db: Database, query: ExportQuery): Promise<string> {
-  const { isSelected, exclusions } = await loadSelection(db, query);
+/**
+ * Returns one COPY statement per time slice. A slice sorts in memory, so the first rows are sent
+ * at once. COPY takes no bind parameters; the inlined values are UUIDs and dates, never user text.
+ */
+export async function buildCopyStatements(db: Database, query: ExportQuery): Promise<string[]> {
+  const { buoyIds, exclusions } = await loadSelection(db, query);
   const valueCells = query.params.map((name) =>
     buildValueCell(name, query.applyExclusions ? exclusions : []),
   );
-  const statement = sql`
-    copy (
-      select ${TIMESTAMP_CELL} as timestamp, ${escapeFormula(buoys.code)} as buoy_code,
-        ${sql.join(valueCells, sql`, `)}
-      from ${readings} join ${buoys} on ${eq(buoys.id, readings.buoyId)}
-      where ${isSelected}
-      order by ${readings.ts}, ${buoys.code} collate "C"
-    ) to stdout with (format csv, header)`;
-  return new PgDialect().sqlToQuery(statement.inlineParams()).sql;
+  return splitRange(query, buoyIds.length).map((slice, index) => {
+    const statement = sql`
+      copy (
+        select ${TIMESTAMP_CELL} as timestamp, ${escapeFormula(buoys.code)} as buoy_code,
+          ${sql.join(valueCells, sql`, `)}
+        from ${readings} join ${buoys} on ${eq(buoys.id, readings.buoyId)}
+        where ${matchSelection(buoyIds, slice)}
+        order by ${readings.ts}, ${buoys.code} collate "C"
+      ) to stdout with (format csv, header ${index === 0})`;
+    return new PgDialect().sqlToQuery(statement.inlineParams()).sql;
+  });
 }

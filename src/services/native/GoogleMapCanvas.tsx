@@ -5,6 +5,7 @@ import type {
   MapBounds,
   MapCamera,
   MapCanvasProps,
+  MapLine,
   MapMarker,
   Position,
 } from "@/services/mapTypes";
@@ -41,6 +42,11 @@ function buildMapStyle({ land, water, label }: MapCanvasProps["colors"]) {
   ];
 }
 
+/** Android restores a line's first coordinates when its screen reappears, so a change remounts it. */
+function getLineKey({ positions, color }: MapLine): string {
+  return JSON.stringify([color, positions.length, positions[0], positions.at(-1)]);
+}
+
 function GoogleMarker({ marker }: { marker: MapMarker }) {
   // Tracking redraws the marker on every frame, so it ends once the view has been drawn.
   const [isDrawn, setIsDrawn] = useState(false);
@@ -55,6 +61,7 @@ function GoogleMarker({ marker }: { marker: MapMarker }) {
       coordinate={convertPosition(marker.position)}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={!isDrawn}
+      tappable={marker.onPress !== undefined}
       onPress={marker.onPress}
     >
       {marker.view}
@@ -64,10 +71,21 @@ function GoogleMarker({ marker }: { marker: MapMarker }) {
 
 export default function GoogleMapCanvas({ ref, ...props }: MapCanvasProps) {
   const mapRef = useRef<MapView>(null);
+  const isReadyRef = useRef(false);
+  const pendingCameraRef = useRef<MapCamera>(null);
+
+  // Android discards a camera change that arrives before the map is ready.
+  function applyPendingCamera() {
+    if (pendingCameraRef.current)
+      mapRef.current?.setCamera(convertCamera(pendingCameraRef.current));
+    pendingCameraRef.current = null;
+    isReadyRef.current = true;
+  }
 
   useImperativeHandle(ref, () => ({
     moveCamera(camera, duration) {
-      if (duration > 0) mapRef.current?.animateCamera(convertCamera(camera), { duration });
+      if (!isReadyRef.current) pendingCameraRef.current = camera;
+      else if (duration > 0) mapRef.current?.animateCamera(convertCamera(camera), { duration });
       else mapRef.current?.setCamera(convertCamera(camera));
     },
   }));
@@ -88,6 +106,7 @@ export default function GoogleMapCanvas({ ref, ...props }: MapCanvasProps) {
       moveOnMarkerPress={false}
       onRegionChange={(region) => props.onMove?.(convertRegion(region))}
       onRegionChangeComplete={(region) => props.onMoveEnd?.(convertRegion(region))}
+      onMapReady={applyPendingCamera}
       onMapLoaded={props.onTilesLoaded}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== "marker-press") props.onPress?.();
@@ -95,7 +114,7 @@ export default function GoogleMapCanvas({ ref, ...props }: MapCanvasProps) {
     >
       {props.lines.map((line, index) => (
         <Polyline
-          key={index}
+          key={`${index} ${getLineKey(line)}`}
           coordinates={line.positions.map(convertPosition)}
           strokeColor={line.color}
           strokeWidth={line.width}

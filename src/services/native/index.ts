@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 import * as SecureStore from "expo-secure-store";
-import { Appearance, Platform, RefreshControl, Share, Switch } from "react-native";
+import { Appearance, Linking, Platform, RefreshControl, Share, Switch } from "react-native";
 import { showLocation } from "react-native-map-link";
 import { confirmAction } from "@/services/native/confirmation";
 import { fileService } from "@/services/native/files";
@@ -28,11 +28,14 @@ export const nativeServices: Services = {
     await Share.share({ message });
   },
   async openChartApp({ lat, lon }, title) {
+    // Android offers every app that handles geo: links, which includes nautical chart apps.
+    if (Platform.OS === "android") return Linking.openURL(`geo:${lat},${lon}?q=${lat},${lon}`);
     await showLocation({
       latitude: lat,
       longitude: lon,
       title,
       googleForceLatLon: true,
+      appsWhiteList: ["apple-maps", "google-maps", "osmand", "maps-me"],
       dialogTitle: "Open in a chart app",
     });
   },
