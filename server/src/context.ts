@@ -20,7 +20,7 @@ export type ContextOptions = {
 /** The dependencies of every operation. */
 export type ServerContext = ContextOptions & {
   db: Database;
-  /** Long-running COPY statements, kept apart so that they cannot exhaust the pool of `db`. */
+  /** The COPY statements of exports, kept apart so that they cannot exhaust the pool of `db`. */
   exportPool: Pool;
   /** Connections that hold a session advisory lock: one per sync, and one for the webhook. */
   lockPool: Pool;
@@ -35,7 +35,7 @@ export function createContext(options: ContextOptions): ServerContext {
       statementTimeoutMs,
     });
   const requestPool = openPool(12, 15 * SECOND_MS);
-  const exportPool = openPool(4, 10 * MINUTE_MS);
+  const exportPool = openPool(4, MINUTE_MS);
   const lockPool = openPool(MAX_CONCURRENT_SYNC_COUNT + 1, 5 * MINUTE_MS);
 
   return {

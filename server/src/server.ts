@@ -12,7 +12,7 @@ import { startSyncThread } from "@/sync/syncThread";
 import { MINUTE_MS, SECOND_MS } from "@/time";
 
 const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
-/** Frees the database connection of an export whose client has stopped reading. */
+/** Frees the buffers of an export whose client has stopped reading. */
 const SOCKET_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 type ServerOptions = { syncWorkerUrl: URL; allowedOrigins?: string[] };

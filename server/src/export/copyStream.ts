@@ -1,21 +1,31 @@
-import { finished, Readable } from "node:stream";
-import type { Pool, PoolClient } from "pg";
+import { Readable } from "node:stream";
+import type { Pool } from "pg";
 import { to as copyTo } from "pg-copy-streams";
-import { RequestError } from "@/errors";
 
-async function* runCopyStatements(client: PoolClient, copyStatements: string[]) {
-  await client.query("begin isolation level repeatable read read only");
-  for (const statement of copyStatements) yield* client.query(copyTo(statement));
-  await client.query("commit");
+const CONCURRENT_STATEMENT_COUNT = 3;
+
+async function runCopyStatement(pool: Pool, statement: string): Promise<Buffer[]> {
+  const client = await pool.connect();
+  try {
+    const chunks = (await client.query(copyTo(statement)).toArray()) as Buffer[];
+    client.release();
+    return chunks;
+  } catch (error) {
+    client.release(true);
+    throw error;
+  }
 }
 
-/** Streams the statements' output from one snapshot. Destroying the stream releases its connection. */
-export async function openCopyStream(pool: Pool, copyStatements: string[]): Promise<Readable> {
-  const client = await pool.connect().catch(() => {
-    throw new RequestError("unavailable", "The server is busy with other exports. Try again soon.");
-  });
-  const stream = Readable.from(runCopyStatements(client, copyStatements), { objectMode: false });
-  // A connection in the middle of a COPY cannot be reused, so an error destroys it.
-  finished(stream, (error) => client.release(Boolean(error)));
-  return stream;
+/**
+ * Streams the output of `statements` in order, a few statements ahead of the reader. A slow or
+ * aborted download holds no connection.
+ */
+export function openCopyStream(pool: Pool, statements: string[]): Readable {
+  const chunks = Readable.from(statements).flatMap(
+    (statement: string) => runCopyStatement(pool, statement),
+    {
+      concurrency: CONCURRENT_STATEMENT_COUNT,
+    },
+  );
+  return Readable.from(chunks, { objectMode: false });
 }

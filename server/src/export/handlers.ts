@@ -1,4 +1,4 @@
-import { pipeline, Readable } from "node:stream";
+import { pipeline, type Readable } from "node:stream";
 import { constants, createGzip } from "node:zlib";
 import { noop } from "es-toolkit";
 import { accepts } from "hono/accepts";
@@ -22,14 +22,12 @@ export function createExportRouter({ db, exportPool }: ServerContext) {
       const copyStatements = await buildCopyStatements(db, c.req.valid("query"));
       c.header("Content-Type", "text/csv; charset=utf-8");
       c.header("Content-Disposition", 'attachment; filename="neritic-export.csv"');
-      // Hono answers HEAD by discarding the body of GET unread, which would leak the connection.
-      if (c.req.method === "HEAD") return c.body(null);
 
-      let stream = await openCopyStream(exportPool, copyStatements);
+      let stream = openCopyStream(exportPool, copyStatements);
       if (accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "" })) {
         c.header("Content-Encoding", "gzip");
         stream = compressFast(stream);
       }
-      return c.body(Readable.toWeb(stream) as ReadableStream);
+      return c.body(ReadableStream.from(stream));
     });
 }

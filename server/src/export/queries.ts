@@ -38,7 +38,7 @@ function matchSelection(buoyIds: string[], { from, to }: TimeRange) {
 }
 
 function splitRange({ from, to }: TimeRange, buoyCount: number): TimeRange[] {
-  const sliceMs = Math.ceil(BUOY_DAYS_PER_SLICE / Math.max(1, buoyCount)) * DAY_MS;
+  const sliceMs = Math.ceil((BUOY_DAYS_PER_SLICE * DAY_MS) / Math.max(1, buoyCount));
   return range(from.getTime(), to.getTime() + 1, sliceMs).map((startMs) => ({
     from: new Date(startMs),
     to: new Date(Math.min(startMs + sliceMs - 1, to.getTime())),

@@ -1,5 +1,5 @@
 import { createRoute, z } from "@hono/zod-openapi";
-import { describeError, describeJson, RESOURCE_ERRORS } from "@/http/contracts";
+import { describeJson, RESOURCE_ERRORS } from "@/http/contracts";
 import { columnListSchema } from "@/http/schemas";
 import { seriesQuerySchema } from "@/trends/schemas";
 
@@ -35,7 +35,6 @@ export const exportCsvRoute = createRoute({
       description: "Sorted by time, then code. A failure after the header aborts the connection.",
       content: { "text/csv": { schema: z.string() } },
     },
-    503: describeError("Every export connection is in use."),
     ...RESOURCE_ERRORS,
   },
 });
