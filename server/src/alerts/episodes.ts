@@ -1,8 +1,11 @@
 import type { AlertRow } from "@/db/schema";
 
-export type Episode = Pick<AlertRow, "startedAt" | "resolvedAt" | "worstValue" | "detail">;
+export type Episode = Pick<
+  AlertRow,
+  "startedAt" | "resolvedAt" | "threshold" | "worstValue" | "detail"
+>;
 
-/** What one reading, or one look at a buoy or source, says about a rule. */
+/** What one reading, or one evaluation of a buoy or source, means for a rule. */
 export type Observation = {
   at: Date;
   /** "marginal" is within the limit but not by the margin: it neither opens nor resolves. */
@@ -37,11 +40,13 @@ export function advanceEpisodes(rule: RuleResult, latestEpisode?: Episode): Epis
       if (state === "violated") {
         episode.worstValue = selectWorseValue(rule, episode.worstValue, value);
         episode.detail = detail ?? null;
+        episode.threshold = rule.threshold;
       }
     } else if (state === "violated" && (!episode?.resolvedAt || at > episode.resolvedAt)) {
       episodes.push({
         startedAt: at,
         resolvedAt: null,
+        threshold: rule.threshold,
         worstValue: value ?? null,
         detail: detail ?? null,
       });

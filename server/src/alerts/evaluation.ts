@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, or, sql } from "drizzle-orm";
+import { and, eq, gte, isNull, or, sql, type SQL } from "drizzle-orm";
 import { groupBy, isEqual, pick } from "es-toolkit";
 import { advanceEpisodes, type RuleResult } from "@/alerts/episodes";
 import { evaluateBuoyRules, evaluateSourceRule } from "@/alerts/rules";
@@ -6,26 +6,32 @@ import { NO_ALERT_RULES } from "@/alerts/schemas";
 import type { ServerContext } from "@/context";
 import type { Database } from "@/db/client";
 import { alertRules, alerts, buoys, readings, sources, type AlertRow } from "@/db/schema";
+import { getTeamSettings } from "@/settings/queries";
 
 type Subject = Pick<AlertRow, "buoyId" | "sourceId">;
 type SubjectRule = Subject & RuleResult;
 
-const EPISODE_FIELDS = ["startedAt", "resolvedAt", "worstValue", "detail"] as const;
+const EPISODE_FIELDS = ["startedAt", "resolvedAt", "threshold", "worstValue", "detail"] as const;
 
 function getRuleKey({ buoyId, sourceId, kind, param }: Subject & Pick<AlertRow, "kind" | "param">) {
   return [buoyId, sourceId, kind, param].join(" ");
 }
 
-function getCurrentWindowStart(now: Date) {
-  return sql`${now}::timestamptz - ${buoys.offlineThresholdMin} * interval '1 minute'`;
+/** A reading can be one offline threshold plus one sync interval old when it is imported. */
+async function buildWindowStart(db: Database, now: Date): Promise<SQL> {
+  const { syncIntervalMin } = await getTeamSettings(db);
+  const windowMin = sql`(${buoys.offlineThresholdMin} + ${syncIntervalMin})`;
+  return sql`${now}::timestamptz - ${windowMin} * interval '1 minute'`;
 }
 
-async function loadCurrentReadings(db: Database, now: Date) {
+/** Of the readings from before a buoy was added, only its latest can be current. */
+async function loadCurrentReadings(db: Database, windowStart: SQL) {
+  const earliestTs = sql`greatest(${windowStart}, least(${buoys.createdAt}, ${buoys.lastRecordAt}))`;
   // Sorting inside the lateral subquery keeps the plan at one index range scan per buoy.
   const current = db
     .select()
     .from(readings)
-    .where(and(eq(readings.buoyId, buoys.id), gte(readings.ts, getCurrentWindowStart(now))))
+    .where(and(eq(readings.buoyId, buoys.id), gte(readings.ts, earliestTs)))
     .orderBy(readings.ts)
     .as("current");
   const rows = await db
@@ -36,8 +42,8 @@ async function loadCurrentReadings(db: Database, now: Date) {
   return groupBy(rows, (row) => row.buoyId);
 }
 
-async function evaluateRules(db: Database, now: Date): Promise<SubjectRule[]> {
-  const readingsByBuoyId = await loadCurrentReadings(db, now);
+async function evaluateRules(db: Database, now: Date, windowStart: SQL): Promise<SubjectRule[]> {
+  const readingsByBuoyId = await loadCurrentReadings(db, windowStart);
   const sourceRows = await db.select().from(sources);
   const activeBuoys = await db
     .select({
@@ -68,8 +74,8 @@ async function evaluateRules(db: Database, now: Date): Promise<SubjectRule[]> {
 }
 
 /** Returns each rule's open alert, or the last one that current readings can overlap. */
-async function loadLatestAlerts(db: Database, now: Date): Promise<Map<string, AlertRow>> {
-  const earliestWindowStart = sql`(select min(${getCurrentWindowStart(now)}) from ${buoys})`;
+async function loadLatestAlerts(db: Database, windowStart: SQL): Promise<Map<string, AlertRow>> {
+  const earliestWindowStart = sql`(select min(${windowStart}) from ${buoys})`;
   const rows = await db
     .select()
     .from(alerts)
@@ -85,8 +91,9 @@ async function storeEpisodes(db: Database, now: Date, hasWebhook: boolean): Prom
       .set({ ...values, isResolutionPending: hasWebhook && values.resolvedAt !== null })
       .where(eq(alerts.id, id));
 
-  const alertsByRuleKey = await loadLatestAlerts(db, now);
-  for (const rule of await evaluateRules(db, now)) {
+  const windowStart = await buildWindowStart(db, now);
+  const alertsByRuleKey = await loadLatestAlerts(db, windowStart);
+  for (const rule of await evaluateRules(db, now, windowStart)) {
     const latestAlert = alertsByRuleKey.get(getRuleKey(rule));
     alertsByRuleKey.delete(getRuleKey(rule));
 
@@ -98,7 +105,7 @@ async function storeEpisodes(db: Database, now: Date, hasWebhook: boolean): Prom
     }
     for (const episode of episodes) {
       await db.insert(alerts).values({
-        ...pick(rule, ["buoyId", "sourceId", "kind", "param", "threshold"]),
+        ...pick(rule, ["buoyId", "sourceId", "kind", "param"]),
         ...episode,
         isOpeningPending: hasWebhook,
         isResolutionPending: hasWebhook && episode.resolvedAt !== null,

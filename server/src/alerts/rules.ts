@@ -30,7 +30,7 @@ export type BuoyState = {
   buoy: Pick<BuoyRow, "lastRecordAt" | "offlineThresholdMin">;
   source: Pick<SourceRow, "lastSyncStatus" | "lastContactAt" | "lastFullScanAt">;
   rules: AlertRules;
-  /** The readings within the buoy's offline threshold of the clock, oldest first. */
+  /** The recent readings, without imported history, oldest first. */
   currentReadings: ReadingRow[];
 };
 
@@ -90,7 +90,7 @@ function evaluateGeofence({ radiusM, ...center }: Geofence, readings: ReadingRow
 }
 
 /** The value of the observation is the confirmed silence in minutes. */
-function observeSilence({ buoy, source }: BuoyState, now: Date): Observation[] {
+function observeOfflineState({ buoy, source }: BuoyState, now: Date): Observation[] {
   if (!buoy.lastRecordAt) return [];
   const offlineAt = addMs(buoy.lastRecordAt, buoy.offlineThresholdMin * MINUTE_MS);
   if (now <= offlineAt) return [{ at: now, state: "clear" }];
@@ -110,7 +110,7 @@ export function evaluateBuoyRules(state: BuoyState, now: Date): RuleResult[] {
       param: null,
       threshold: buoy.offlineThresholdMin,
       isLowerWorse: false,
-      observations: observeSilence(state, now),
+      observations: observeOfflineState(state, now),
     },
     evaluateLimit("battery", "batt_v", BATTERY_LOW_V, currentReadings),
     evaluateHealth(currentReadings),

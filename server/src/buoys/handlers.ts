@@ -25,7 +25,7 @@ export function createBuoysRouter(context: ServerContext) {
   return router
     .openapi(listBuoysRoute, async (c) => c.json(await listBuoys(db), 200))
     .openapi(createBuoyRoute, async (c) => {
-      const buoy = await createBuoy(db, c.req.valid("json"));
+      const buoy = await createBuoy(db, { ...c.req.valid("json"), createdAt: getNow() });
       wakeSyncScheduler();
       return c.json(buoy, 201);
     })

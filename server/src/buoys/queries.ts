@@ -47,7 +47,7 @@ export async function getBuoyRow(db: Database, id: string): Promise<BuoyRow> {
   return requireBuoy(await db.select().from(buoys).where(eq(buoys.id, id)));
 }
 
-export function createBuoy(db: Database, input: BuoyInput): Promise<Buoy> {
+export function createBuoy(db: Database, input: BuoyInput & { createdAt: Date }): Promise<Buoy> {
   return db
     .transaction(async (transaction) => {
       const row = getOnlyRow(await transaction.insert(buoys).values(input).returning());
@@ -68,11 +68,9 @@ export function updateBuoy(db: Database, id: string, input: BuoyInput): Promise<
         // The interval defines a data gap, so inferred starts and track breaks change with it.
         await refreshBuoyState(transaction, row, { range: UNBOUNDED_RANGE, hasNewFix: false });
       }
-      if (row.sourceId !== previous.sourceId) {
+      if (row.sourceId !== previous.sourceId || row.code !== previous.code) {
         await transaction.delete(syncedFiles).where(eq(syncedFiles.buoyId, id));
         await transaction.delete(importProblems).where(eq(importProblems.buoyId, id));
-      }
-      if (row.sourceId !== previous.sourceId || row.code !== previous.code) {
         await requestSync(transaction, "full", row.sourceId);
       }
       return serializeBuoy(await getBuoyRow(transaction, id));

@@ -13,7 +13,7 @@ const SESSION_OPTIONS = [
   // prefer bitmap scans with a sort to index scans.
   "jit=off",
   "random_page_cost=1.1",
-  // Releases the advisory locks of a replica whose machine has vanished, within two minutes.
+  // Releases the advisory locks of a replica whose host is unreachable, within two minutes.
   "tcp_keepalives_idle=30",
   "tcp_keepalives_interval=10",
 ];

@@ -32,6 +32,11 @@ function listNonEmptyLines(texts: string[]): Line[] {
     .filter((line) => !isEmptyLine(line.text));
 }
 
+function findFirstHeader(lines: Line[]): Header | null {
+  const headerLine = lines.find((line) => parseHeader(line.text));
+  return headerLine ? parseHeader(headerLine.text) : null;
+}
+
 /** A units row holds no number, and no date or time such as "02-03" or "10:20". */
 function isUnitsRow(line: Line, header: Header): boolean {
   const cells = splitCells(line.text, header.delimiter);
@@ -51,28 +56,26 @@ export function parseLoggerFile(content: Uint8Array, options: TimestampOptions):
   const lines = listNonEmptyLines(texts);
   // A logger that appends after a restart repeats its title lines along with the header.
   const titleTexts = new Set<string>();
-  let header: Header | null = null;
-  let isBelowHeader = false;
+  // The first header applies to the data rows above it too.
+  let header = findFirstHeader(lines);
+  if (!header)
+    return { ...file, fileProblem: lines[0] && describeLine(lines[0], "missing_header") };
+  let section: "titles" | "units" | "data" = "titles";
 
   for (const line of lines) {
     const nextHeader = parseHeader(line.text);
     if (nextHeader) {
       header = nextHeader;
-      isBelowHeader = true;
+      section = "units";
       continue;
     }
-    if (!header) {
-      titleTexts.add(line.text);
-      continue;
-    }
-    if (titleTexts.has(line.text) || (isBelowHeader && isUnitsRow(line, header))) continue;
+    if (titleTexts.has(line.text) || (section === "units" && isUnitsRow(line, header))) continue;
 
-    isBelowHeader = false;
+    if (section === "units") section = "data";
     const row = parseRow(line, header, options);
-    if (row.problem) file.skippedRows.push(describeLine(line, row.problem));
-    else file.rows.push(row.value);
+    if (!row.problem) file.rows.push(row.value);
+    else if (section === "titles") titleTexts.add(line.text);
+    else file.skippedRows.push(describeLine(line, row.problem));
   }
-
-  if (!header && lines[0]) file.fileProblem = describeLine(lines[0], "missing_header");
   return file;
 }

@@ -1,3 +1,4 @@
+import { FTPError } from "basic-ftp";
 import { eq } from "drizzle-orm";
 import { attempt } from "es-toolkit";
 import type { ServerContext } from "@/context";
@@ -22,7 +23,11 @@ async function findRecentCodes(connection: FtpConnection): Promise<string[]> {
   for (let listingCount = 0; listingCount < MAX_LISTING_COUNT; listingCount++) {
     const directory = directories.shift();
     if (directory === undefined) break;
-    const listing = await listDirectory(connection, directory);
+    const listing = await listDirectory(connection, directory).catch((error) => {
+      // A denied subdirectory is left to the import report.
+      if (directory === ROOT_DIRECTORY || !(error instanceof FTPError)) throw error;
+    });
+    if (!listing) continue;
     directories.unshift(...getDateSubdirectories(directory, listing));
     for (const entry of listing.entries) {
       const code = parseFileName(entry.name)?.code;

@@ -71,7 +71,7 @@ async function storeFileResults(
  * Commits the readings, problems and SyncedFile rows of `files` in one transaction. Drops the
  * files of a buoy that was deleted, moved or given another code after they were listed.
  */
-export function importBatch(db: Database, source: SourceRow, files: ParsedDownload[]) {
+export function importBatch(db: Database, source: SourceRow, files: ParsedDownload[], now: Date) {
   const buoyIds = [...new Set(files.map((file) => file.listing.buoyId))];
   return db.transaction(async (transaction) => {
     const lockedBuoys = await transaction
@@ -86,7 +86,7 @@ export function importBatch(db: Database, source: SourceRow, files: ParsedDownlo
       const buoyFiles = files.filter(
         ({ listing }) => listing.buoyId === buoy.id && listing.code === buoy.code,
       );
-      conflicts.push(await importReadings(transaction, buoy, buoyFiles, source.utcOffsetMin));
+      conflicts.push(await importReadings(transaction, buoy, buoyFiles, { source, now }));
       importedFiles.push(buoyFiles);
     }
     await storeFileResults(transaction, source, importedFiles.flat(), conflicts.flat());

@@ -22,12 +22,11 @@ function describeDifferences(supersededRow: ReadingRow, winningRow: ReadingRow):
 
 /**
  * Chooses one row of a buoy per timestamp: the later file name, then the later line. A stored row
- * does not compete when its file has been read again, or when its offset is not `utcOffsetMin`.
+ * does not compete when its file has been read again.
  */
 export function resolveDuplicates(
   incomingRows: ReadingRow[],
   storedRows: ReadingRow[],
-  utcOffsetMin: number,
 ): { rowsToStore: ReadingRow[]; conflicts: Conflict[] } {
   const storedRowsByTime = new Map(storedRows.map((row) => [row.ts.getTime(), row]));
   const rowsToStore: ReadingRow[] = [];
@@ -36,9 +35,7 @@ export function resolveDuplicates(
   for (const [time, rows] of Object.entries(groupBy(incomingRows, (row) => row.ts.getTime()))) {
     const storedRow = storedRowsByTime.get(Number(time));
     const isStoredRowCurrent =
-      storedRow !== undefined &&
-      (storedRow.utcOffsetMin ?? utcOffsetMin) === utcOffsetMin &&
-      rows.every((row) => row.sourceFile !== storedRow.sourceFile);
+      storedRow !== undefined && rows.every((row) => row.sourceFile !== storedRow.sourceFile);
     const candidates = isStoredRowCurrent ? [...rows, storedRow] : rows;
 
     const winningRow = candidates.reduce((a, b) => (compareOrigins(a, b) > 0 ? a : b));

@@ -1,13 +1,21 @@
+import { posix } from "node:path";
 import { and, eq } from "drizzle-orm";
 import { uniqBy } from "es-toolkit";
 import { insertRows, matchAny } from "@/db/bulk";
 import type { Database } from "@/db/client";
-import { readings, systemStartEvents, type BuoyRow, type ReadingRow } from "@/db/schema";
+import {
+  readings,
+  systemStartEvents,
+  type BuoyRow,
+  type ReadingRow,
+  type SourceRow,
+} from "@/db/schema";
+import { parseFileName } from "@/parser/fileName";
 import { refreshBuoyState } from "@/summaries/refresh";
 import { resolveDuplicates, type Conflict } from "@/sync/duplicates";
 import type { ParsedDownload } from "@/sync/fileReader";
-import { deleteRowsOfPreviousOffset } from "@/sync/offsetChange";
-import type { TimeRange } from "@/time";
+import { reconcileOffsets } from "@/sync/offsetChange";
+import { UNBOUNDED_RANGE, type TimeRange } from "@/time";
 
 function buildReadingRows({ listing, content }: ParsedDownload): ReadingRow[] {
   return content.rows.map((row) => ({
@@ -49,27 +57,37 @@ export async function importReadings(
   db: Database,
   buoy: BuoyRow,
   files: ParsedDownload[],
-  utcOffsetMin: number,
+  { source, now }: { source: SourceRow; now: Date },
 ): Promise<Conflict[]> {
   const incomingRows = files.flatMap(buildReadingRows);
   if (incomingRows.length === 0) return [];
   const incomingTimes = incomingRows.map((row) => row.ts);
 
-  const deletedTimes: Date[][] = [];
-  for (const file of files) {
-    deletedTimes.push(await deleteRowsOfPreviousOffset(db, file, utcOffsetMin));
-  }
+  const range = getEnclosingRange(incomingTimes);
+  const hasOffsetChanged = await reconcileOffsets(db, {
+    source,
+    buoyId: buoy.id,
+    rows: incomingRows,
+    range,
+    now,
+  });
 
   const storedRows = await db
     .select()
     .from(readings)
     .where(and(eq(readings.buoyId, buoy.id), matchAny(readings.ts, incomingTimes)));
-  const { rowsToStore, conflicts } = resolveDuplicates(incomingRows, storedRows, utcOffsetMin);
+  // A row of a previous offset or buoy code yields to the incoming row, whatever its file name.
+  const currentRows = storedRows.filter(
+    (row) =>
+      (row.utcOffsetMin ?? source.utcOffsetMin) === source.utcOffsetMin &&
+      parseFileName(posix.basename(row.sourceFile))?.code === buoy.code,
+  );
+  const { rowsToStore, conflicts } = resolveDuplicates(incomingRows, currentRows);
   await insertRows(db, readings, rowsToStore, [readings.buoyId, readings.ts]);
   await storeStartEvents(db, buoy.id, files);
 
   await refreshBuoyState(db, buoy, {
-    range: getEnclosingRange([incomingTimes, ...deletedTimes].flat()),
+    range: hasOffsetChanged ? UNBOUNDED_RANGE : range,
     hasNewFix: rowsToStore.some((row) => row.lat !== null),
   });
   return conflicts;

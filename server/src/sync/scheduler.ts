@@ -1,13 +1,14 @@
 import { setMaxListeners } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
+import { retry } from "es-toolkit";
 import { MAX_CONCURRENT_SYNC_COUNT, type ServerContext } from "@/context";
 import { startPeriodicTask, type PeriodicTask } from "@/periodicTask";
+import { storeInternalFailure } from "@/sync/syncResult";
 import { syncSource } from "@/sync/syncSource";
 import { listDueSourceIds } from "@/sync/syncState";
 import { SECOND_MS } from "@/time";
 
 const POLL_INTERVAL_MS = SECOND_MS;
-const ERROR_BACKOFF_MS = 2 * SECOND_MS;
+const RETRY_OPTIONS = { retries: 3, delay: SECOND_MS };
 
 /** Syncs each due source independently of the others. */
 export function startSyncScheduler(context: ServerContext): PeriodicTask {
@@ -17,13 +18,18 @@ export function startSyncScheduler(context: ServerContext): PeriodicTask {
   setMaxListeners(MAX_CONCURRENT_SYNC_COUNT, shutdown.signal);
 
   async function syncWhileDue(sourceId: string) {
+    while (!shutdown.signal.aborted && (await syncSource(context, sourceId, shutdown.signal))) {
+      context.wakeAlertScheduler();
+    }
+  }
+
+  async function syncWithRetries(sourceId: string) {
+    const logError = (err: unknown) => logger.error({ err, sourceId }, "Sync failed");
     try {
-      while (!shutdown.signal.aborted && (await syncSource(context, sourceId, shutdown.signal))) {
-        context.wakeAlertScheduler();
-      }
-    } catch (err) {
-      logger.error({ err, sourceId }, "Sync failed");
-      await sleep(ERROR_BACKOFF_MS);
+      await retry(() => syncWhileDue(sourceId), RETRY_OPTIONS);
+    } catch (error) {
+      logError(error);
+      await storeInternalFailure(db, sourceId, getNow()).catch(logError);
     } finally {
       runningSyncs.delete(sourceId);
     }
@@ -32,7 +38,7 @@ export function startSyncScheduler(context: ServerContext): PeriodicTask {
   async function startDueSyncs() {
     for (const sourceId of await listDueSourceIds(db, getNow())) {
       if (runningSyncs.has(sourceId) || runningSyncs.size >= MAX_CONCURRENT_SYNC_COUNT) continue;
-      runningSyncs.set(sourceId, syncWhileDue(sourceId));
+      runningSyncs.set(sourceId, syncWithRetries(sourceId));
     }
   }
 

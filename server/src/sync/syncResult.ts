@@ -2,8 +2,9 @@ import { and, eq, gt, gte, inArray, ne } from "drizzle-orm";
 import { union } from "es-toolkit";
 import { insertRows, matchAny } from "@/db/bulk";
 import type { Database } from "@/db/client";
-import { importProblems, sources, syncedFiles, type SourceRow } from "@/db/schema";
+import { buoys, importProblems, sources, syncedFiles, type SourceRow } from "@/db/schema";
 import type { SourceError } from "@/ftp/sourceError";
+import { compareFilePaths } from "@/parser/fileName";
 import { ACCESS_PROBLEM_KINDS, type ProblemKind } from "@/problemKinds";
 import { buildRecentScope, FULL_SCOPE, isInScope, type ScanScope } from "@/sync/scanScope";
 import { matchRevision } from "@/sync/syncState";
@@ -11,6 +12,8 @@ import type { SyncRun } from "@/sync/treeImport";
 import type { ScanProblem } from "@/sync/treeScanner";
 
 const SCAN_PROBLEM_KINDS: ProblemKind[] = [...ACCESS_PROBLEM_KINDS, "unrecognized_file_name"];
+
+const IDLE_STATE = { isSyncRunning: false, importedFileCount: 0, totalFileCount: 0 };
 
 type SyncOutcome = Pick<SourceRow, "lastSyncStatus" | "lastError">;
 
@@ -54,6 +57,18 @@ async function reportOutdatedFiles(db: Database, source: SourceRow) {
   });
 }
 
+/** True when a failed download is newer than the file of its buoy's latest reading. */
+async function hasUnreadUpload(db: Database, problems: ScanProblem[]): Promise<boolean> {
+  const buoyIds = problems.flatMap((problem) => problem.buoyId ?? []);
+  const buoyRows = await db.select().from(buoys).where(matchAny(buoys.id, buoyIds));
+  return buoyRows.some(({ id, summary }) => {
+    const latestPath = summary?.latestReading?.sourceFile ?? "";
+    return problems.some(
+      ({ buoyId, path }) => buoyId === id && compareFilePaths(path, latestPath) > 0,
+    );
+  });
+}
+
 async function getOutcome(db: Database, run: SyncRun, scope: ScanScope): Promise<SyncOutcome> {
   const accessProblems = [...run.scanner.problemsByPath.values()].filter(
     (problem) => problem.kind !== "unrecognized_file_name",
@@ -67,6 +82,13 @@ async function getOutcome(db: Database, run: SyncRun, scope: ScanScope): Promise
     return {
       lastSyncStatus: "unreachable",
       lastError: `The server didn’t list all of the folder ${incompleteDirectory.path}. New files may be missing.`,
+    };
+  }
+
+  if (await hasUnreadUpload(db, accessProblems)) {
+    return {
+      lastSyncStatus: "unreachable",
+      lastError: "The newest files can’t be downloaded. Check their permissions on the server.",
     };
   }
 
@@ -88,9 +110,7 @@ async function finishSync(db: Database, { context, source }: SyncRun, values: Pa
     .update(sources)
     .set({
       lastSyncAt: context.getNow(),
-      isSyncRunning: false,
-      importedFileCount: 0,
-      totalFileCount: 0,
+      ...IDLE_STATE,
       ...values,
     })
     .where(matchRevision(source));
@@ -98,6 +118,19 @@ async function finishSync(db: Database, { context, source }: SyncRun, values: Pa
 
 export function storeFailedSync(db: Database, run: SyncRun, error: SourceError): Promise<void> {
   return finishSync(db, run, { lastSyncStatus: error.status, lastError: error.message });
+}
+
+/** Ends a sync that keeps failing for a reason other than FTP. The next interval retries it. */
+export async function storeInternalFailure(db: Database, sourceId: string, now: Date) {
+  await db
+    .update(sources)
+    .set({
+      ...IDLE_STATE,
+      lastSyncAt: now,
+      lastSyncStatus: "unreachable",
+      lastError: "The Neritic server couldn’t store the readings. Its log has the cause.",
+    })
+    .where(eq(sources.id, sourceId));
 }
 
 export function storeCompletedSync(db: Database, run: SyncRun, scope: ScanScope): Promise<void> {

@@ -47,7 +47,7 @@ async function runSync(
   const writer = new BatchWriter(async (files) => {
     const now = context.getNow();
     const parsedFiles = files.map((file) => parseDownload(file, source.utcOffsetMin, now));
-    await importBatch(db, source, parsedFiles);
+    await importBatch(db, source, parsedFiles, now);
     monitor.importedFileCount += files.length;
   });
   const run: SyncRun = { context, source, startedAt, pool, scanner, writer, monitor };

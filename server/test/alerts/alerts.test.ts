@@ -73,7 +73,12 @@ describe("episodes", () => {
   });
 
   test("a dip between two syncs is an episode", async ({ server, ftp, buoy }) => {
-    uploadRows(ftp, [{ timestamp: "2026-02-03T10:10:00Z", batt_v: 11 }, {}], { code: buoy.code });
+    const rows = [
+      { timestamp: "2026-02-03T10:40:00Z", batt_v: 11 },
+      { timestamp: "2026-02-03T11:20:00Z" },
+    ];
+    uploadRows(ftp, rows, { code: buoy.code });
+    server.advanceClock(60);
     await server.runSync();
     expect(await server.evaluateAlerts()).toMatchObject([
       { worstValue: 11, resolvedAt: expect.any(String) },
@@ -94,10 +99,13 @@ describe("episodes", () => {
     expect(await server.getBody("/alerts")).toHaveLength(1);
   });
 
-  test("imported history opens none", async ({ reportReadings, ftp }) => {
-    uploadRows(ftp, [{ timestamp: "2026-02-01T10:00:00Z", batt_v: 10, health: "LEAK" }]);
-    expect(await reportReadings({})).toEqual([]);
-  });
+  test.for(["2026-02-01T10:00:00Z", "2026-02-03T10:29:00Z"])(
+    "imported history from %s opens none",
+    async (timestamp, { reportReadings, ftp }) => {
+      uploadRows(ftp, [{ timestamp, batt_v: 10, health: "LEAK" }]);
+      expect(await reportReadings({})).toEqual([]);
+    },
+  );
 });
 
 describe("offline", () => {
@@ -164,6 +172,13 @@ describe("optional rules", () => {
     expect(await reportReadings({ lat: 37.865 }, { lat: 37.87 })).toMatchObject([
       { kind: "geofence", worstValue: expect.closeTo(1112, -1) },
     ]);
+  });
+
+  test("an open alert follows its edited limit", async ({ saveRules, reportReadings, server }) => {
+    await saveRules({ limits: [{ param: "do_mgl", min: 5, max: null }] });
+    await reportReadings({ do_mgl: 1 });
+    await saveRules(OXYGEN_LIMITS);
+    expect(await server.evaluateAlerts()).toMatchObject([{ threshold: 2 }]);
   });
 
   test("removing a limit resolves its alert", async ({ saveRules, reportReadings, server }) => {

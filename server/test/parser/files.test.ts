@@ -40,6 +40,7 @@ describe("gives the result of a clean file", () => {
     ["empty rows", CLEAN_CSV.replaceAll("\n", "\n\n,,,,\n")],
     ["NUL padding", `${CLEAN_CSV}\0\0\0\x1a`],
     ["title rows", `${TITLE}\nDeployed 2026-02-01\n${CLEAN_CSV}`],
+    ["a data row above the header", `${FIRST_LINE}\n${buildCsv(ROWS.slice(1))}`],
     ["units rows", CLEAN_CSV.replace(FIRST_LINE, `${UNITS}\n$&`)],
     [
       "a repeated header block",
@@ -162,6 +163,10 @@ describe("damaged content", () => {
 
   test.for(["", `${CSV_HEADER}\n`])("finds no problem in the file %j", (content) => {
     expect(parseContent(content)).toEqual({ rows: [], skippedRows: [] });
+  });
+
+  test("refuses a file of more than a million lines", () => {
+    expect(parseContent("x\n".repeat(1_000_001)).fileProblem).toEqual({ kind: "file_too_large" });
   });
 
   test("never throws on arbitrary bytes", () => {

@@ -25,6 +25,12 @@ test.for([
   });
 });
 
+test("a denied date directory does not fail the test", async ({ server, ftp }) => {
+  uploadRows(ftp, [{}]);
+  ftp.overrides.CWD = (session, path) => path === "/2026" && session.reply("550 Denied");
+  expect((await testConnection(server, ftp)).status).toBe("ok");
+});
+
 test("a stopped server is unreachable", async ({ server, ftp }) => {
   ftp.stop();
   expect((await testConnection(server, ftp)).status).toBe("unreachable");

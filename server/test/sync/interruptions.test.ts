@@ -151,3 +151,15 @@ test("a source that does not answer delays no other", async ({
   await expect.poll(() => server.getReadings(buoy)).toHaveLength(1);
   expect((await server.getSource(silentSource)).lastSyncStatus).toBeNull();
 });
+
+test("a write that keeps failing ends as a source error", async ({
+  startReplica,
+  server,
+  ftp,
+  buoy,
+}) => {
+  await server.db.execute(sql`alter table readings add check (health <> 'UNSTORABLE')`);
+  uploadRows(ftp, [{ health: "UNSTORABLE" }]);
+  const [source] = await waitUntilSynced((await startReplica()).url);
+  expect(source).toMatchObject({ id: buoy.sourceId, lastError: expect.stringMatching(/store/) });
+});

@@ -93,6 +93,19 @@ test("changing a buoy's code imports that code's files", async ({ server, ftp, b
   expect(await server.getTemperatures(buoy)).toEqual([1]);
 });
 
+test("the new code's rows replace the previous code's at the same time", async ({
+  server,
+  ftp,
+  buoy,
+}) => {
+  uploadRows(ftp, [{ temp_c: 1 }], { code: "A01" });
+  uploadRows(ftp, [{ temp_c: 2 }]);
+  await server.runSync();
+  await server.sendRequest("PUT", `/buoys/${buoy.id}`, { ...buoy, code: "A01" });
+  await server.syncDueSources();
+  expect(await server.getTemperatures(buoy)).toEqual([1]);
+});
+
 test("changing a buoy's source adds that source's files", async ({ server, ftp, buoy }) => {
   uploadRows(ftp, [{ temp_c: 2 }]);
   ftp.writeFile("archive/2024/05/01/B01_20240501_1000.csv", buildCsv([OLD_ROW]));

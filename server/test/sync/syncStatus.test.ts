@@ -89,3 +89,24 @@ test("a denied directory is reported and delays no other", async ({
   expect(await server.getTemperatures(buoy)).toEqual([2]);
   expect(await server.getProblemGroups(source)).toMatchObject([{ kind: "directory_unreadable" }]);
 });
+
+test.for([
+  ["newest", "1020.csv", "unreachable"],
+  ["older", "1000.csv", "parse_errors"],
+])(
+  "a failed download of a buoy's %s file",
+  async ([, suffix, expectedStatus], { server, ftp, buoy }) => {
+    uploadRows(ftp, [{ timestamp: "2026-02-03T10:00:00Z" }]);
+    uploadRows(ftp, [{}]);
+    ftp.overrides.RETR = (session, path) => path.endsWith(suffix) && session.reply("550 Denied");
+    await server.runSync();
+    expect((await server.getSource({ id: buoy.sourceId })).lastSyncStatus).toBe(expectedStatus);
+  },
+);
+
+test("a sync request may declare JSON and have no body", async ({ server }) => {
+  const response = await server.sendRequest("POST", "/sync", "", {
+    "Content-Type": "application/json",
+  });
+  expect(response.status).toBe(202);
+});

@@ -1,4 +1,5 @@
 import { expect } from "vitest";
+import { expectUndisturbedResult } from "../support/databaseState";
 import { buildCsv, uploadRows } from "../support/factories";
 import { test } from "../support/fixtures";
 
@@ -67,4 +68,32 @@ test("keeps and reports the rows of a file that is gone", async ({ server, ftp, 
 
   expect(await getUtcHours(server, buoy)).toEqual([5]);
   expect(await server.getProblemGroups(source)).toMatchObject([{ kind: "outdated_time_zone" }]);
+});
+
+test("moved rows do not overwrite the rows of a file that is gone", async ({
+  server,
+  ftp,
+  source,
+  buoy,
+}) => {
+  const [oldestPath] = ["03", "04", "05"].map((hour) => uploadLocalHour(ftp, hour));
+  await server.runSync();
+  ftp.files.delete(`/${oldestPath}`);
+  await changeOffset(server, source, 60);
+  expect(await server.getTemperatures(buoy)).toEqual([3, 4, 5]);
+});
+
+test("correcting an offset that put rows in the future leaves no duplicates", async ({
+  server,
+  ftp,
+  source,
+  buoy,
+}) => {
+  for (const hour of ["04", "09", "10"]) uploadLocalHour(ftp, hour, { event: "START" });
+  await server.runSync();
+  await changeOffset(server, source, -300);
+  await changeOffset(server, source, 120);
+
+  expect(await getUtcHours(server, buoy)).toEqual([2, 7, 8]);
+  await expectUndisturbedResult(server, ftp);
 });

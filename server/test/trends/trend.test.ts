@@ -143,12 +143,20 @@ describe("hypoxic hours", () => {
     expect((await getTrend(server, buoy, { param: "do_mgl" })).hypoxicHours).toBe(1);
   });
 
-  test("do not count a data gap", async ({ server, buoy }) => {
-    await insertReadings(server, buoy, [
-      { ts: "2026-02-03T00:00:00Z", doMgL: 1 },
-      { ts: "2026-02-03T00:30:00Z", doMgL: 1 },
-      { ts: "2026-02-03T09:00:00Z", doMgL: 1 },
-    ]);
-    expect((await getTrend(server, buoy, { param: "do_mgl" })).hypoxicHours).toBe(0.5);
-  });
+  test.for([20, 360])(
+    "do not count a data gap at uploads every %d minutes",
+    async (uploadIntervalMin, { server, buoy }) => {
+      await server.sendRequest("PUT", `/buoys/${buoy.id}`, {
+        ...buoy,
+        uploadIntervalMin,
+        offlineThresholdMin: 720,
+      });
+      await insertReadings(server, buoy, [
+        { ts: "2026-02-03T00:00:00Z", doMgL: 1 },
+        { ts: "2026-02-03T00:30:00Z", doMgL: 1 },
+        { ts: "2026-02-03T09:00:00Z", doMgL: 1 },
+      ]);
+      expect((await getTrend(server, buoy, { param: "do_mgl" })).hypoxicHours).toBe(0.5);
+    },
+  );
 });
