@@ -20,6 +20,6 @@ export function openAlertSubject(alert: Alert): void {
     router.push(
       `/buoy/${buoyId}/trend?param=${param}&period=${serializePeriod(getEpisodePeriod(alert))}`,
     );
-  else if (kind === "geofence") router.dismissTo(`/map?buoyId=${buoyId}`);
+  else if (kind === "geofence") router.dismissTo(`/map?buoyId=${buoyId}&requestId=${Date.now()}`);
   else router.navigate(`/buoy/${buoyId}`);
 }

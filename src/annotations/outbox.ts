@@ -1,14 +1,11 @@
 import { Mutex } from "es-toolkit/promise";
 import { z } from "zod";
 import type { ApiClient } from "@/api/client";
-import { hasErrorCode } from "@/api/errors";
 import type { BuoyAnnotation } from "@/api/types";
 import { PARAMETER_NAMES } from "@/parameters/definitions";
 import { createStoredState } from "@/storage/storedState";
 
 const outboxEntrySchema = z.object({
-  /** An entry is sent only to the server for which it was written. */
-  serverUrl: z.string(),
   action: z.enum(["create", "update", "delete"]),
   annotation: z.object({
     id: z.string(),
@@ -60,21 +57,21 @@ async function sendEntry(api: ApiClient, { action, annotation }: OutboxEntry): P
   }
 }
 
-/** Sends the entries of `serverUrl` in order. Rejects at the first failure; the rest stay queued. */
+/**
+ * Sends the entries for `buoyIds` in order, which keeps a note from reaching another team's server.
+ * Rejects at the first failure; the rest stay queued.
+ */
 export async function flushOutbox(
   api: ApiClient,
-  serverUrl: string,
+  buoyIds: string[],
   onSent: (entry: OutboxEntry) => void,
 ): Promise<void> {
   await flushMutex.acquire();
   try {
-    for (const entry of outboxState.entries.filter(
-      (candidate) => candidate.serverUrl === serverUrl,
+    for (const entry of outboxState.entries.filter(({ annotation }) =>
+      buoyIds.includes(annotation.buoyId),
     )) {
-      await sendEntry(api, entry).catch((error) => {
-        // The buoy was deleted, and its log with it.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      });
+      await sendEntry(api, entry);
       onSent(entry);
       await outbox.update({ entries: outboxState.entries.filter((other) => other !== entry) });
     }

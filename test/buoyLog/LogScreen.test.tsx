@@ -9,7 +9,7 @@ import {
   setSwitch,
   startApp,
 } from "../support/app";
-import { buildAlert, buildAnnotation, getTimeMinutesAgo } from "../support/factories";
+import { buildAlert, buildAnnotation, buildBuoy, getTimeMinutesAgo } from "../support/factories";
 
 const CREATE_ROUTE = "POST /buoys/*/annotations";
 const REPLIES = {
@@ -120,6 +120,7 @@ describe("a note written without a connection", () => {
     await navigateTo("/server");
     await fillFields({ Address: "lab.example.org" });
     api.isReachable = true;
+    api.replies["GET /buoys"] = [buildBuoy({ code: "X99" })];
     await pressButton("Save");
     await advanceTime(30_000);
     const newRequests = api.requests.filter(({ origin }) => origin === "https://lab.example.org");

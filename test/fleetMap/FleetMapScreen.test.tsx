@@ -31,6 +31,14 @@ test("the selected buoy's track ends at its last fix", async () => {
   });
 });
 
+test("the track follows a new fix", async () => {
+  const { api } = await openMap();
+  await pressButton("Drifter B01, Online");
+  api.replies["GET /buoys"] = [buildBuoy({ ageMin: 0 })];
+  await advanceTime(30_000);
+  expect(api.getRequests("GET /buoys/*/trajectory").at(-1).query.to).toBe(getTimeMinutesAgo(0));
+});
+
 test("a cluster has the worst status of its buoys, and zooms in on tap", async () => {
   const { services } = await openMap({ code: "B02", lat: 37.87, ageMin: 90 }, DISTANT_BUOY);
   await pressButton("2 buoys, worst status Offline");

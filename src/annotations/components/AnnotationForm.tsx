@@ -10,7 +10,6 @@ import type { BuoyAnnotation } from "@/api/types";
 import FormScreen from "@/forms/FormScreen";
 import TextField from "@/forms/TextField";
 import { useFormActions } from "@/forms/useFormActions";
-import { useServerAddress } from "@/settings/serverAddress";
 import Button from "@/ui/Button";
 import Section from "@/ui/Section";
 
@@ -24,7 +23,6 @@ type Props = {
 };
 
 export default function AnnotationForm({ buoyId, annotationId, startAt, endAt }: Props) {
-  const { serverUrl } = useServerAddress();
   const savedAnnotation = useAnnotations(buoyId).annotations.find(({ id }) => id === annotationId);
   const [id] = useState(() => savedAnnotation?.id ?? randomUUID());
   const form = useForm({
@@ -33,7 +31,6 @@ export default function AnnotationForm({ buoyId, annotationId, startAt, endAt }:
   });
   const actions = useFormActions(form, (values) =>
     enqueueChange({
-      serverUrl,
       action: savedAnnotation ? "update" : "create",
       annotation: { id, buoyId, ...values },
     }),
@@ -43,7 +40,7 @@ export default function AnnotationForm({ buoyId, annotationId, startAt, endAt }:
     actions.confirmDeletion({
       title: "Delete this note?",
       message: "It’s deleted for the whole team. Any values that it excludes count again.",
-      run: () => enqueueChange({ serverUrl, action: "delete", annotation }),
+      run: () => enqueueChange({ action: "delete", annotation }),
     });
   }
 

@@ -6,14 +6,12 @@ import { useApi } from "@/api/client";
 import { queryKeys } from "@/api/queryKeys";
 import type { BuoyAnnotation } from "@/api/types";
 import { useBuoys } from "@/buoys/hooks/useBuoys";
-import { useServerAddress } from "@/settings/serverAddress";
 
 /** Flushes the outbox when it changes, and whenever a fleet poll shows that the server answers. */
 export function useOutboxDelivery(): void {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { serverUrl } = useServerAddress();
-  const lastContactMs = useBuoys().dataUpdatedAt;
+  const { data: buoys, dataUpdatedAt: lastContactMs } = useBuoys();
 
   useEffect(() => {
     function updateCache(entry: OutboxEntry) {
@@ -25,11 +23,12 @@ export function useOutboxDelivery(): void {
     }
 
     function flushEntries() {
+      const buoyIds = buoys?.map((buoy) => buoy.id) ?? [];
       // A failed entry stays in the outbox, and the Log marks it as not sent.
-      flushOutbox(api, serverUrl, updateCache).catch(() => {});
+      flushOutbox(api, buoyIds, updateCache).catch(() => {});
     }
 
     flushEntries();
     return subscribe(outboxState, flushEntries);
-  }, [api, queryClient, serverUrl, lastContactMs]);
+  }, [api, queryClient, buoys, lastContactMs]);
 }

@@ -38,7 +38,13 @@ export default function BuoyForm({ buoy }: { buoy: Partial<Buoy> }) {
 
   return (
     <FormScreen actions={actions}>
-      <Section footer="The code is the start of the buoy’s file names, such as B01 in B01_20260126_1020.csv.">
+      <Section
+        footer={
+          buoy.lastRecordAt
+            ? "Changing the code or source keeps the readings imported so far. If those came from the wrong buoy, delete this one and add it again."
+            : "The code is the start of the buoy’s file names, such as B01 in B01_20260126_1020.csv."
+        }
+      >
         <TextField
           control={control}
           name="name"

@@ -21,7 +21,7 @@ export type ChartInteraction = {
 };
 
 /** Returns true at most once per `CURSOR_REPORT_INTERVAL_MS`. */
-function claimReportSlot(lastReportMs: SharedValue<number>): boolean {
+function throttleCursorReport(lastReportMs: SharedValue<number>): boolean {
   "worklet";
   if (Date.now() - lastReportMs.get() < CURSOR_REPORT_INTERVAL_MS) return false;
   lastReportMs.set(Date.now());
@@ -52,7 +52,7 @@ export function useChartGestures(
     "worklet";
     const ratio = Math.max(0, Math.min(1, x / width));
     cursorMs.set(snapToReading(dataSets, getTimeAtRatio(viewport.get(), ratio)));
-    if (claimReportSlot(lastReportMs)) scheduleOnRN(onCursorChange, cursorMs.get());
+    if (throttleCursorReport(lastReportMs)) scheduleOnRN(onCursorChange, cursorMs.get());
   }
 
   // A vertical drag fails this gesture, which leaves it to the scroll view.

@@ -21,10 +21,10 @@ export default function FleetMapScreen({ focusedBuoyId }: { focusedBuoyId?: stri
 
   return (
     <View onLayout={handleLayout} style={styles.screen}>
-      {/* The key fits the camera again for the first position and for another focused buoy. */}
+      {/* The key fits the camera again when the first position arrives. */}
       {size && (
         <FleetMap
-          key={`${mappedBuoys.length > 0} ${focusedBuoyId}`}
+          key={String(mappedBuoys.length > 0)}
           focusedBuoyId={focusedBuoyId}
           buoys={mappedBuoys}
           size={size}

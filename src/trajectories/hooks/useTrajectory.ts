@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { readBody, useApi } from "@/api/client";
 import { queryKeys } from "@/api/queryKeys";
 import type { Buoy } from "@/api/types";
@@ -13,14 +14,21 @@ export function useTrajectory(buoy: Buoy | undefined, kind: PresetKind) {
   const api = useApi();
   const { id, lastFixAt, recentFixes = [] } = buoy ?? {};
 
-  function fetchTrajectory(buoyId: string, endAt: string) {
+  async function fetchTrajectory(buoyId: string, endAt: string) {
     const query = serializeRange(resolvePeriod({ kind }, Date.parse(endAt)));
-    return readBody(api.GET("/buoys/{id}/trajectory", { params: { path: { id: buoyId }, query } }));
+    const params = { path: { id: buoyId }, query };
+    return { endAt, ...(await readBody(api.GET("/buoys/{id}/trajectory", { params }))) };
   }
 
   const { data, isError, refetch } = useQuery({
     queryKey: queryKeys.trajectory({ id, kind }),
     queryFn: id && lastFixAt ? () => fetchTrajectory(id, lastFixAt) : skipToken,
   });
+  // `lastFixAt` is not part of the key, which keeps one cache entry per buoy and length.
+  const isOutdated = data !== undefined && lastFixAt && data.endAt !== lastFixAt;
+  useEffect(() => {
+    if (isOutdated) refetch();
+  }, [isOutdated, lastFixAt, refetch]);
+
   return { segments: data?.segments ?? [recentFixes], hasFailed: isError && !data, refetch };
 }
