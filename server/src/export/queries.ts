@@ -9,7 +9,7 @@ import type { ExportQuery } from "@/export/routes";
 import { COLUMNS, type ColumnName } from "@/parameters";
 import { DAY_MS, type TimeRange } from "@/time";
 
-const BUOY_DAYS_PER_SLICE = 50;
+const BUOY_DAYS_PER_SLICE = 25;
 
 /** ISO 8601 in UTC, with milliseconds only where they are not zero. */
 const TIMESTAMP_CELL = sql`replace(
