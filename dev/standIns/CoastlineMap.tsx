@@ -50,8 +50,8 @@ function MapLayers({
   const reportTilesLoaded = useEffectEvent(props.onTilesLoaded);
 
   useEffect(() => {
-    if (canvasRef.current)
-      drawLand(canvasRef.current, camera, land).then(() => reportTilesLoaded());
+    if (canvasRef.current) drawLand(canvasRef.current, camera, land);
+    reportTilesLoaded();
     reportMove();
     const timer = setTimeout(() => reportMoveEnd(), IDLE_DELAY_MS);
     return () => clearTimeout(timer);

@@ -1,14 +1,15 @@
 import type { MultiPolygon } from "geojson";
 import { feature } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
+import landTopology from "world-atlas/land-10m.json";
 import { getPointsPerDegree, normalizeLongitude, projectLatitude } from "@/map/mercator";
 import type { MapCamera } from "@/services/mapTypes";
 
-let landPathPromise: Promise<Path2D> | undefined;
+let landPath: Path2D | undefined;
 
 /** Natural Earth's public-domain land polygons, in degrees of longitude and Mercator northing. */
-async function buildLandPath(): Promise<Path2D> {
-  const topology = (await import("world-atlas/land-10m.json")).default as unknown as Topology<{
+function buildLandPath(): Path2D {
+  const topology = landTopology as unknown as Topology<{
     land: GeometryCollection;
   }>;
   const rings = feature(topology, topology.objects.land).features.flatMap(({ geometry }) =>
@@ -29,12 +30,8 @@ async function buildLandPath(): Promise<Path2D> {
   return path;
 }
 
-export async function drawLand(
-  canvas: HTMLCanvasElement,
-  camera: MapCamera,
-  color: string,
-): Promise<void> {
-  const landPath = await (landPathPromise ??= buildLandPath());
+export function drawLand(canvas: HTMLCanvasElement, camera: MapCamera, color: string): void {
+  landPath ??= buildLandPath();
   canvas.width = canvas.clientWidth * devicePixelRatio;
   canvas.height = canvas.clientHeight * devicePixelRatio;
   const context = canvas.getContext("2d");

@@ -1,5 +1,11 @@
 import { expect } from "@playwright/test";
-import { chooseOption, fillFields, getVisibleText, pressButton } from "../support/actions";
+import {
+  chooseOption,
+  fillFields,
+  getVisibleText,
+  pressButton,
+  pullToRefresh,
+} from "../support/actions";
 import { test } from "../support/fixtures";
 import { getTimeMinutesAgo } from "../support/sandbox";
 
@@ -18,6 +24,14 @@ test("a new team gets from an empty app to live readings", async ({ page, sandbo
   await pressButton(page, "Save");
 
   await expect(page.getByLabel("Water 12.50 °C")).toBeVisible();
+});
+
+test("a refresh of an unchanged fleet succeeds without a body", async ({ page, sandbox }) => {
+  await sandbox.importFleet({ B01: [] });
+  await page.goto("/");
+  await expect(page.getByText("Drifter B01")).toBeVisible();
+  const [response] = await Promise.all([page.waitForResponse(/\/buoys$/), pullToRefresh(page)]);
+  expect(response.status()).toBe(304);
 });
 
 test("a corrected password ends the warning on Fleet", async ({ page, sandbox }) => {

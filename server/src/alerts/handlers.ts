@@ -1,13 +1,13 @@
-import { etag } from "hono/etag";
 import { getAlertRules, listAlerts, saveAlertRules } from "@/alerts/queries";
 import { getAlertRulesRoute, listAlertsRoute, updateAlertRulesRoute } from "@/alerts/routes";
 import { getBuoyRow } from "@/buoys/queries";
 import type { ServerContext } from "@/context";
+import { revalidateWithEtag } from "@/http/etag";
 import { createRouter } from "@/http/router";
 
 export function createAlertsRouter({ db, wakeAlertScheduler }: ServerContext) {
   const router = createRouter();
-  router.get(listAlertsRoute.path, etag());
+  router.get(listAlertsRoute.path, revalidateWithEtag());
   return router
     .openapi(listAlertsRoute, async (c) =>
       c.json(await listAlerts(db, c.req.valid("query").buoyId), 200),

@@ -1,4 +1,3 @@
-import { etag } from "hono/etag";
 import {
   createBuoy,
   deleteBuoy,
@@ -16,12 +15,13 @@ import {
   updateBuoyRoute,
 } from "@/buoys/routes";
 import type { ServerContext } from "@/context";
+import { revalidateWithEtag } from "@/http/etag";
 import { createRouter } from "@/http/router";
 
 export function createBuoysRouter(context: ServerContext) {
   const { db, getNow, wakeSyncScheduler, wakeAlertScheduler } = context;
   const router = createRouter();
-  router.get(listBuoysRoute.path, etag());
+  router.get(listBuoysRoute.path, revalidateWithEtag());
   return router
     .openapi(listBuoysRoute, async (c) => c.json(await listBuoys(db), 200))
     .openapi(createBuoyRoute, async (c) => {

@@ -11,13 +11,13 @@ function compareOrigins(first: ReadingRow, second: ReadingRow): number {
   );
 }
 
-/** Returns "temp_c 12.5 → 13.5" for each differing column, or "" for equal rows. */
+/** Returns a line such as "temp_c 12.5 → 13.5" for each differing column, or "" for equal rows. */
 function describeDifferences(supersededRow: ReadingRow, winningRow: ReadingRow): string {
   return COLUMN_NAMES.flatMap((name) => {
     const { field } = COLUMNS[name];
     if (supersededRow[field] === winningRow[field]) return [];
     return `${name} ${supersededRow[field] ?? "blank"} → ${winningRow[field] ?? "blank"}`;
-  }).join(", ");
+  }).join("\n");
 }
 
 /**

@@ -1,0 +1,10 @@
+import type { MiddlewareHandler } from "hono";
+import { etag, RETAINED_304_HEADERS } from "hono/etag";
+
+/** Without these, a browser rejects the 304 response. */
+const CORS_HEADERS = ["access-control-allow-origin", "access-control-expose-headers"];
+
+/** Answers 304 when If-None-Match equals the hash of the response body. */
+export function revalidateWithEtag(): MiddlewareHandler {
+  return etag({ retainedHeaders: [...RETAINED_304_HEADERS, ...CORS_HEADERS] });
+}
