@@ -46,4 +46,9 @@ module.exports = defineConfig([
   { ignores: ["server", "**/dist", "**/.expo", "ios", "android", "src/api/schema.d.ts"] },
   expoConfig,
   layerConfigs,
+  // Playwright reads a fixture's dependencies from its destructuring pattern, which may be empty.
+  {
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

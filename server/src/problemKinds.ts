@@ -1,5 +1,5 @@
 /** The cell is stored as null. */
-export const CELL_PROBLEM_KINDS = [
+const CELL_PROBLEM_KINDS = [
   "out_of_range",
   "not_a_number",
   "ambiguous_number",
@@ -9,7 +9,7 @@ export const CELL_PROBLEM_KINDS = [
 ] as const;
 
 /** The row is skipped. */
-export const ROW_PROBLEM_KINDS = [
+const ROW_PROBLEM_KINDS = [
   "malformed_row",
   "invalid_timestamp",
   "ambiguous_date",
@@ -17,7 +17,7 @@ export const ROW_PROBLEM_KINDS = [
 ] as const;
 
 /** The content of the file is skipped until the file changes. */
-export const FILE_PROBLEM_KINDS = ["missing_header", "file_too_large"] as const;
+const FILE_PROBLEM_KINDS = ["missing_header", "file_too_large"] as const;
 
 /** The next sync retries the path, whatever its date. */
 export const ACCESS_PROBLEM_KINDS = [

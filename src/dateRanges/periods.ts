@@ -21,7 +21,7 @@ export const PRESET_OPTIONS = (Object.keys(PRESETS) as PresetKind[]).map((value)
   label: PRESETS[value].label,
 }));
 
-export function isCalendarPeriod(period: Period): period is CalendarPeriod {
+function isCalendarPeriod(period: Period): period is CalendarPeriod {
   return period.kind === "day" || period.kind === "range";
 }
 

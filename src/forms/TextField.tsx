@@ -1,11 +1,8 @@
 import { useController, type FieldPath, type FieldValues, type Control } from "react-hook-form";
 import { TextInput, View, type TextInputProps } from "react-native";
 import AppText, { textStyles } from "@/ui/AppText";
-import { layoutStyles, useScaledContentWidth } from "@/ui/layout";
-import { defineThemedStyles, SCREEN_MARGIN, useTheme } from "@/ui/theme";
-
-/** Below this content width, the label is placed above the input. */
-const MIN_INLINE_WIDTH = 280;
+import { layoutStyles, useIsInlineForm } from "@/ui/layout";
+import { defineThemedStyles, SCREEN_MARGIN, useAppTheme } from "@/ui/theme";
 
 type Props<Values extends FieldValues, Output> = TextInputProps & {
   control: Control<Values, unknown, Output>;
@@ -22,13 +19,13 @@ export default function TextField<Values extends FieldValues, Output>({
   unit,
   ...inputProps
 }: Props<Values, Output>) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  const isInline = useScaledContentWidth() >= MIN_INLINE_WIDTH && !inputProps.multiline;
+  const isInline = useIsInlineForm() && !inputProps.multiline;
   const isQuantity = unit !== undefined;
 
   return (
@@ -75,7 +72,7 @@ export default function TextField<Values extends FieldValues, Output>({
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   field: { paddingHorizontal: SCREEN_MARGIN },
   stacked: { paddingTop: 12 },
   label: { minWidth: 88 },

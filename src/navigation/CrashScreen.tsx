@@ -7,7 +7,7 @@ import TextButton from "@/ui/TextButton";
 import { defineThemedStyles, SCREEN_MARGIN } from "@/ui/theme";
 
 export default function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const queryClient = useQueryClient();
 
   // A cached value with an unexpected shape would otherwise fail every retry and every restart.
@@ -30,6 +30,6 @@ export default function CrashScreen({ retry }: ErrorBoundaryProps) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   screen: { flex: 1, padding: SCREEN_MARGIN, backgroundColor: theme.background },
 }));

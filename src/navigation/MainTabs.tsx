@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FONTS } from "@/ui/fonts";
 import Icon from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -18,7 +18,7 @@ function buildTabOptions(title: string, icon: IconName) {
 }
 
 export default function MainTabs() {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs

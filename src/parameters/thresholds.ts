@@ -1,6 +1,6 @@
 import type { ParameterName } from "@/api/types";
 
-export const HEALTH_OK = "OK";
+const HEALTH_OK = "OK";
 
 export type ValueWarning = { label: string; color: "warning" | "danger" };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { FONTS } from "@/ui/fonts";
-import { useTheme, type ColorRole } from "@/ui/theme";
+import { useAppTheme, type ColorRole } from "@/ui/theme";
 
 export type TextVariant = keyof typeof textStyles;
 
@@ -10,7 +10,7 @@ type Props = TextProps & { variant?: TextVariant; color?: ColorRole };
 const LARGE_FONT_SIZE = 24;
 
 export default function AppText({ variant = "body", color = "text", style, ...props }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const variantStyle = textStyles[variant];
   return (
     <Text

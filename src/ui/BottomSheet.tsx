@@ -21,7 +21,7 @@ type Props<Item> = {
 
 /** A modal list of rows. Unlike a route, it can open above a form sheet. */
 export default function BottomSheet<Item>({ title, description, items, ...props }: Props<Item>) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -67,7 +67,7 @@ export default function BottomSheet<Item>({ title, description, items, ...props 
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: theme.scrim },
   sheet: {
     maxHeight: "80%",

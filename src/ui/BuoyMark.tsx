@@ -1,11 +1,11 @@
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { MARK_PATHS, MARK_SIZE, MARK_STROKE_WIDTH } from "@/ui/markPaths";
-import { getTint, useTheme } from "@/ui/theme";
+import { getTint, useAppTheme } from "@/ui/theme";
 
 const CENTER = MARK_SIZE / 2;
 
 export default function BuoyMark({ size }: { size: number }) {
-  const { accent } = useTheme();
+  const { accent } = useAppTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${MARK_SIZE} ${MARK_SIZE}`}>
       <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={getTint(accent)} />

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import AppText from "@/ui/AppText";
 import Icon from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
-import { getTint, MIN_TOUCH_SIZE, RADII, useTheme } from "@/ui/theme";
+import { getTint, MIN_TOUCH_SIZE, RADII, useAppTheme } from "@/ui/theme";
 import Touchable from "@/ui/Touchable";
 
 const CONTENT_COLORS = { filled: "onAccent", tinted: "accent", destructive: "danger" } as const;
@@ -20,7 +20,7 @@ type Props = {
 };
 
 export default function Button({ label, icon, variant = "filled", isCompact, ...props }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const color = CONTENT_COLORS[variant];
   const backgroundColor = variant === "filled" ? theme.accent : getTint(theme[color]);
   return (

@@ -2,11 +2,11 @@ import { View, type ViewProps } from "react-native";
 import { defineThemedStyles, GAP, RADII, SCREEN_MARGIN } from "@/ui/theme";
 
 export default function Card({ style, ...props }: ViewProps) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return <View style={[styles.card, style]} {...props} />;
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   card: {
     gap: GAP,
     padding: SCREEN_MARGIN,

@@ -20,7 +20,7 @@ type Props = {
 };
 
 export default function Chip({ label, role, isSelected, selectedIcon, ...props }: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const color = isSelected ? SELECTED_COLORS[role] : props.color;
 
   function handlePress() {
@@ -47,7 +47,7 @@ export default function Chip({ label, role, isSelected, selectedIcon, ...props }
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   touchTarget: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 4 },
   capsule: {
     minHeight: 36,
@@ -57,6 +57,7 @@ const useStyles = defineThemedStyles((theme) => ({
     justifyContent: "center",
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: RADII.capsule,
     backgroundColor: theme.surface,
   },

@@ -6,7 +6,7 @@ type Props = { index: number; itemCount: number; children: ReactNode };
 
 /** One row of a rounded group. Separate from `Section` so that a virtualized list can use it. */
 export default function GroupItem({ index, itemCount, children }: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View
       style={[styles.item, index === 0 && styles.first, index === itemCount - 1 && styles.last]}
@@ -17,7 +17,7 @@ export default function GroupItem({ index, itemCount, children }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   item: { overflow: "hidden", backgroundColor: theme.surface },
   first: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
   last: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },

@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native";
 import AppText from "@/ui/AppText";
 import Icon from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
-import { CONTROL_SHADOW, defineThemedStyles, MIN_TOUCH_SIZE, RADII, useTheme } from "@/ui/theme";
+import { CONTROL_SHADOW, defineThemedStyles, MIN_TOUCH_SIZE, RADII, useAppTheme } from "@/ui/theme";
 import Touchable from "@/ui/Touchable";
 
 type Props = {
@@ -27,8 +27,8 @@ export default function HeaderButton({
   isPrimary,
   isBusy,
 }: Props) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   const color = isPrimary ? PRIMARY_COLOR : "text";
   const background = isPrimary ? styles.primary : styles.secondary;
   return (
@@ -55,7 +55,7 @@ export default function HeaderButton({
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   button: {
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

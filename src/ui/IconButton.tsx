@@ -16,7 +16,7 @@ type Props = {
 };
 
 export default function IconButton({ icon, label, isPlain, badgeCount = 0, ...props }: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <Touchable
       aria-label={label}
@@ -36,7 +36,7 @@ export default function IconButton({ icon, label, isPlain, badgeCount = 0, ...pr
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

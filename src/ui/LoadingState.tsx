@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import AppText from "@/ui/AppText";
-import { GAP, useTheme } from "@/ui/theme";
+import { GAP, useAppTheme } from "@/ui/theme";
 
 export default function LoadingState() {
-  const theme = useTheme();
+  const theme = useAppTheme();
   return (
     <View accessible aria-label="Loading" aria-busy style={styles.container}>
       <ActivityIndicator size="large" color={theme.accent} />

@@ -5,7 +5,7 @@ import Icon from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
 import { layoutStyles } from "@/ui/layout";
 import TextButton, { type Action } from "@/ui/TextButton";
-import { getTint, RADII, useTheme, type ColorRole } from "@/ui/theme";
+import { getTint, RADII, useAppTheme, type ColorRole } from "@/ui/theme";
 
 type Props = {
   color: ColorRole;
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export default function Notice({ color, icon, title, message, action }: Props) {
-  const backgroundColor = getTint(useTheme()[color]);
+  const backgroundColor = getTint(useAppTheme()[color]);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 

@@ -4,7 +4,7 @@ import { defineThemedStyles, RADII } from "@/ui/theme";
 type Props = { label: string; ratio: number };
 
 export default function ProgressBar({ label, ratio }: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const percentage = Math.round(Math.min(1, ratio) * 100);
   return (
     <View
@@ -21,7 +21,7 @@ export default function ProgressBar({ label, ratio }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   bar: { height: 4, marginTop: 6, borderRadius: RADII.capsule, backgroundColor: theme.fill },
   completed: { height: 4, borderRadius: RADII.capsule, backgroundColor: theme.accent },
 }));

@@ -17,7 +17,7 @@ export default function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: Props<Value>) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
 
   function selectValue(nextValue: Value) {
     playSelectionHaptic();
@@ -45,7 +45,7 @@ export default function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   control: { flexDirection: "row", borderRadius: RADII.capsule, backgroundColor: theme.fill },
   touchTarget: { flexGrow: 1, minWidth: 52, height: MIN_TOUCH_SIZE, padding: 3 },
   segment: {

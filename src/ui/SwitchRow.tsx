@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useServices } from "@/services/context";
 import Row from "@/ui/Row";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 
 type Props = {
   title: string;
@@ -11,7 +11,7 @@ type Props = {
 };
 
 export default function SwitchRow({ title, subtitle, value, onChange }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const { Switch } = useServices();
   return (
     <Row

@@ -2,6 +2,8 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "@/ui/theme";
 
+const MIN_INLINE_FORM_WIDTH = 280;
+
 export const layoutStyles = StyleSheet.create({
   flexible: { flex: 1 },
   shrinkable: { flexShrink: 1 },
@@ -22,6 +24,11 @@ export const layoutStyles = StyleSheet.create({
 export function useScaledContentWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN) / fontScale;
+}
+
+/** True when a form's labels and inputs fit side by side. */
+export function useIsInlineForm(): boolean {
+  return useScaledContentWidth() >= MIN_INLINE_FORM_WIDTH;
 }
 
 /** The `contentContainerStyle` of a scrolling screen. */

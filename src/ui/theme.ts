@@ -72,7 +72,7 @@ export const FLOATING_SHADOW = "0 3px 14px rgba(11, 21, 34, 0.20)";
 
 export const ColorSchemeContext = createContext<ColorScheme>("light");
 
-export function useTheme(): Theme {
+export function useAppTheme(): Theme {
   return THEMES[use(ColorSchemeContext)];
 }
 

@@ -2,7 +2,7 @@ import { z } from "@hono/zod-openapi";
 import { createTextSchema, instantSchema } from "@/http/schemas";
 import { PARAMETER_NAMES } from "@/parameters";
 
-export const parameterNameSchema = z.enum(PARAMETER_NAMES).openapi("ParameterName");
+const parameterNameSchema = z.enum(PARAMETER_NAMES).openapi("ParameterName");
 
 export const annotationInputSchema = z
   .object({

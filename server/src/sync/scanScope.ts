@@ -13,7 +13,7 @@ export const FULL_SCOPE: ScanScope = {
 };
 
 /** Cuts a file path to its day directory. A directory is returned unchanged. */
-export function getDateDirectory(path: string): string {
+function getDateDirectory(path: string): string {
   return path.slice(0, "YYYY/MM/DD".length);
 }
 

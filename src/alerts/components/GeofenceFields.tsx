@@ -1,10 +1,10 @@
-import { Controller, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import type { RulesFormControl } from "@/alerts/rulesForm";
 import { SIGNED_DECIMAL_INPUT } from "@/forms/inputProps";
+import SwitchField from "@/forms/SwitchField";
 import TextField from "@/forms/TextField";
 import { useDistanceUnit } from "@/settings/units";
 import Section from "@/ui/Section";
-import SwitchRow from "@/ui/SwitchRow";
 
 export default function GeofenceFields({ control }: { control: RulesFormControl }) {
   const { symbol } = useDistanceUnit();
@@ -12,17 +12,7 @@ export default function GeofenceFields({ control }: { control: RulesFormControl 
   return (
     <>
       <Section title="Area">
-        <Controller
-          control={control}
-          name="hasGeofence"
-          render={({ field }) => (
-            <SwitchRow
-              title="Alert when it drifts away"
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <SwitchField control={control} name="hasGeofence" label="Alert when it drifts away" />
       </Section>
       {hasGeofence && (
         <Section footer="The distance is measured from this point. It starts as the buoy’s current position.">

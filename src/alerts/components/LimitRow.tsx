@@ -7,8 +7,9 @@ import { PARAMETERS } from "@/parameters/definitions";
 import { getDisplayUnit } from "@/parameters/display";
 import { useDeviceSettings } from "@/settings/deviceSettings";
 import AppText, { textStyles } from "@/ui/AppText";
+import { useIsInlineForm } from "@/ui/layout";
 import Row from "@/ui/Row";
-import { defineThemedStyles, MIN_TOUCH_SIZE, useTheme } from "@/ui/theme";
+import { defineThemedStyles, MIN_TOUCH_SIZE, useAppTheme } from "@/ui/theme";
 
 const BOUND_LABELS = { min: "Min", max: "Max" };
 
@@ -20,8 +21,8 @@ function BoundInput({
   index,
   bound,
 }: Props & { bound: keyof typeof BOUND_LABELS }) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   const { ref, value, onChange } = useController({
     control,
     name: `limits.${index}.${bound}`,
@@ -42,22 +43,22 @@ function BoundInput({
 }
 
 export default function LimitRow(props: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { symbol } = getDisplayUnit(props.param, useDeviceSettings());
   const errors = useFormState({ control: props.control }).errors.limits?.[props.index];
   const errorMessage = errors?.min?.message ?? errors?.max?.message;
 
+  const isInline = useIsInlineForm();
+  const inputs = (
+    <View style={styles.inputs}>
+      <BoundInput {...props} bound="min" />
+      <BoundInput {...props} bound="max" />
+    </View>
+  );
+
   return (
-    <Row
-      title={PARAMETERS[props.param].label}
-      subtitle={symbol}
-      accessory={
-        <View style={styles.inputs}>
-          <BoundInput {...props} bound="min" />
-          <BoundInput {...props} bound="max" />
-        </View>
-      }
-    >
+    <Row title={PARAMETERS[props.param].label} subtitle={symbol} accessory={isInline && inputs}>
+      {!isInline && inputs}
       {errorMessage && (
         <AppText role="alert" variant="caption" color="danger">
           {errorMessage}
@@ -67,7 +68,7 @@ export default function LimitRow(props: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   inputs: { flexDirection: "row", gap: 8, paddingVertical: 8 },
   input: {
     ...textStyles.body,

@@ -1,12 +1,12 @@
 import { Controller, useWatch } from "react-hook-form";
 import type { AnnotationFormControl } from "@/annotations/annotationForm";
 import DateField from "@/dateRanges/components/DateField";
+import SwitchField from "@/forms/SwitchField";
 import { PARAMETER_OPTIONS } from "@/parameters/definitions";
 import CheckboxChips from "@/ui/CheckboxChips";
 import Footnote from "@/ui/Footnote";
 import Row from "@/ui/Row";
 import Section from "@/ui/Section";
-import SwitchRow from "@/ui/SwitchRow";
 
 type Props = { control: AnnotationFormControl };
 
@@ -39,13 +39,7 @@ export default function PeriodFields({ control }: Props) {
   return (
     <>
       <Section>
-        <Controller
-          control={control}
-          name="hasPeriod"
-          render={({ field }) => (
-            <SwitchRow title="Covers a period" value={field.value} onChange={field.onChange} />
-          )}
-        />
+        <SwitchField control={control} name="hasPeriod" label="Covers a period" />
         <TimeRow control={control} name="startAt" label={hasPeriod ? "From" : "Time"} />
         {hasPeriod && <TimeRow control={control} name="endAt" label="To" />}
       </Section>

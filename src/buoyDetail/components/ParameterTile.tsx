@@ -18,7 +18,7 @@ const MAX_LARGE_CODE_LENGTH = 5;
 type Props = { buoy: Buoy; name: ParameterName; nowMs: number };
 
 export default function ParameterTile({ buoy, name, nowMs }: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { label, shortLabel, icon, color } = PARAMETERS[name];
   const unit = getDisplayUnit(name, useDeviceSettings());
   const { value, ts } = buoy.latestValues[name] ?? {};
@@ -64,7 +64,7 @@ export default function ParameterTile({ buoy, name, nowMs }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   tile: { flex: 1, gap: 5, padding: 10, borderRadius: RADII.tile, backgroundColor: theme.surface },
   header: { flexDirection: "row", alignItems: "center", gap: 4, marginRight: -8 },
   value: { minHeight: 29, justifyContent: "center" },

@@ -8,7 +8,7 @@ import { fitCamera } from "@/map/fitCamera";
 import type { MapCanvasHandle } from "@/services/mapTypes";
 import { useTrajectory } from "@/trajectories/hooks/useTrajectory";
 import { buildTrajectoryLines } from "@/trajectories/lines";
-import { GAP, useTheme } from "@/ui/theme";
+import { GAP, useAppTheme } from "@/ui/theme";
 import { useLayoutSize } from "@/ui/useLayoutSize";
 
 const FIT_OPTIONS = { padding: 28, maxZoom: 10 };
@@ -16,7 +16,7 @@ const FIT_OPTIONS = { padding: 28, maxZoom: 10 };
 type Props = { buoy: Buoy; fix: Fix; status: BuoyStatus };
 
 export default function PositionMap({ buoy, fix, status }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [size, handleLayout] = useLayoutSize();
   const { segments } = useTrajectory(buoy, "24h");

@@ -8,7 +8,7 @@ import { playSuccessHaptic } from "@/ui/haptics";
 import IconButton from "@/ui/IconButton";
 import { layoutStyles } from "@/ui/layout";
 import Metric from "@/ui/Metric";
-import { SCREEN_MARGIN, useTheme, type ColorRole } from "@/ui/theme";
+import { SCREEN_MARGIN, useAppTheme, type ColorRole } from "@/ui/theme";
 
 type Props = {
   name: string;
@@ -19,7 +19,7 @@ type Props = {
 };
 
 export default function CoordinateRow({ name, color, caption, position }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const text = formatPosition(position, useDeviceSettings().coordinateFormat);
   const [copiedText, setCopiedText] = useState<string>();
   const isCopied = copiedText === text;

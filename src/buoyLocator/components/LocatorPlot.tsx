@@ -8,7 +8,7 @@ import { formatLength, useDistanceUnit } from "@/settings/units";
 import type { PositionEstimate } from "@/trajectories/drift";
 import Card from "@/ui/Card";
 import { FONTS } from "@/ui/fonts";
-import { useTheme, type ColorRole } from "@/ui/theme";
+import { useAppTheme, type ColorRole } from "@/ui/theme";
 
 type Props = {
   phonePosition: Position | null;
@@ -20,7 +20,7 @@ type Props = {
 
 /** A north-up plot around the phone, or around the last fix without the phone's position. */
 export default function LocatorPlot({ phonePosition, fixes, lastFix, fixColor, estimate }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const unit = useDistanceUnit();
   const target = estimate ?? lastFix;
   // Around the phone, the scale ignores the track, so the plot zooms in as the boat approaches.
@@ -29,7 +29,8 @@ export default function LocatorPlot({ phonePosition, fixes, lastFix, fixColor, e
     : buildPlotScale(lastFix, [...fixes, target], unit);
   const fixPoint = scale.projectPosition(lastFix);
   const targetPoint = scale.projectPosition(target);
-  const labelDirection = targetPoint.y > 0 ? -1 : 1;
+  const drawnPoint = phonePosition ? targetPoint : scale.projectPosition(fixes[0] ?? lastFix);
+  const labelDirection = drawnPoint.y > 0 ? -1 : 1;
   const driftPoints = fixes
     .map(scale.projectPosition)
     .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`);

@@ -2,7 +2,7 @@ import { range } from "es-toolkit/math";
 import { Circle, G, Path, Text } from "react-native-svg";
 import { getPolarPoint, OUTER_RING_RADIUS } from "@/buoyLocator/plotScale";
 import { FONTS } from "@/ui/fonts";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 
 const DIAL_RADIUS = 150;
 const LABEL_RADIUS = 126;
@@ -23,7 +23,7 @@ type Props = {
 
 /** The compass dial and the two distance rings. */
 export default function PlotGrid({ innerRingLabel, labelDirection }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   return (
     <G fill={theme.secondaryText}>
       <Path d={DIAL_PATH} stroke={theme.secondaryText} opacity={0.6} />

@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { STATUS_APPEARANCES, type BuoyStatus } from "@/buoys/status";
 import AppText from "@/ui/AppText";
 import Icon from "@/ui/Icon";
-import { getTint, RADII, useTheme } from "@/ui/theme";
+import { getTint, RADII, useAppTheme } from "@/ui/theme";
 
 export default function StatusChip({ status }: { status: BuoyStatus }) {
   const { label, icon, color } = STATUS_APPEARANCES[status];
-  const backgroundColor = getTint(useTheme()[color]);
+  const backgroundColor = getTint(useAppTheme()[color]);
   return (
     <View style={[styles.chip, { backgroundColor }]}>
       <Icon name={icon} color={color} size={15} />

@@ -3,7 +3,7 @@ import { projectValue, type ValueAxis } from "@/charts/scales";
 import { findNearestPoint, type ChartSeries } from "@/charts/series";
 import { getCursorToleranceMs, getTimeRatio } from "@/charts/viewport";
 import type { TimeRange } from "@/time/durations";
-import { defineThemedStyles, useTheme } from "@/ui/theme";
+import { defineThemedStyles, useAppTheme } from "@/ui/theme";
 import type { Size } from "@/ui/useLayoutSize";
 
 const DOT_SIZE = 14;
@@ -16,8 +16,8 @@ type CursorProps = {
 };
 
 function CursorDot({ data, axis, color, cursorMs, viewport, plot }: PlottedSeries & CursorProps) {
-  const styles = useStyles();
-  const backgroundColor = useTheme()[color];
+  const styles = useThemedStyles();
+  const backgroundColor = useAppTheme()[color];
   const positionStyle = useAnimatedStyle(() => {
     const timeMs = cursorMs.get();
     const point =
@@ -36,7 +36,7 @@ export default function Crosshair({
   viewport,
   plot,
 }: CursorProps & { series: PlottedSeries[] }) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const lineStyle = useAnimatedStyle(() => {
     const timeMs = cursorMs.get();
     if (timeMs === null) return { opacity: 0 };
@@ -55,7 +55,7 @@ export default function Crosshair({
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   line: { position: "absolute", top: 0, left: -0.5, width: 1, backgroundColor: theme.text },
   dot: {
     position: "absolute",

@@ -8,7 +8,7 @@ import { buildSeriesPaths } from "@/charts/paths";
 import type { ValueAxis } from "@/charts/scales";
 import type { ChartSeries } from "@/charts/series";
 import type { TimeRange } from "@/time/durations";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 import type { Size } from "@/ui/useLayoutSize";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -29,7 +29,7 @@ export default function SeriesLine({
   viewport,
   plot,
 }: Props) {
-  const stroke = useTheme()[color];
+  const stroke = useAppTheme()[color];
   const paths = useDerivedValue(() => buildSeriesPaths(data, viewport.get(), axis, plot));
   const lineProps = useAnimatedProps(() => ({ d: paths.get().line }));
   const areaProps = useAnimatedProps(() => ({ d: paths.get().area }));

@@ -1,9 +1,9 @@
 import Svg, { Line } from "react-native-svg";
 import type { SeriesStyle } from "@/charts/series";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 
 export default function SeriesSwatch({ color, dashArray }: SeriesStyle) {
-  const stroke = useTheme()[color];
+  const stroke = useAppTheme()[color];
   return (
     <Svg aria-hidden width={28} height={4}>
       <Line

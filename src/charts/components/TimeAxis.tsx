@@ -4,7 +4,7 @@ import { buildTimeTicks } from "@/charts/scales";
 import { getTimeRatio } from "@/charts/viewport";
 import type { TimeRange } from "@/time/durations";
 import AppText from "@/ui/AppText";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 
 const TICK_WIDTH = 54;
 /** A label closer to an edge than this would be cut off. */
@@ -18,7 +18,7 @@ function TimeTick({
   viewport,
   width,
 }: AxisProps & { timeMs: number; label: string }) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const positionStyle = useAnimatedStyle(() => {
     const x = getTimeRatio(viewport.get(), timeMs) * width;
     const isVisible = x >= EDGE_CLEARANCE && x <= width - EDGE_CLEARANCE;

@@ -13,7 +13,7 @@ type Props = { mark: ChartMark; viewport: SharedValue<TimeRange>; plot: Size };
 
 /** A note's time or period. */
 export default function TimeMark({ mark, viewport, plot }: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
 
   function projectTime(timeMs: number, currentViewport: TimeRange) {
     "worklet";
@@ -49,7 +49,7 @@ export default function TimeMark({ mark, viewport, plot }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   period: {
     position: "absolute",
     borderTopWidth: 2,

@@ -2,13 +2,13 @@ import { View } from "react-native";
 import { projectValue, type ValueAxis } from "@/charts/scales";
 import type { ReferenceBand } from "@/parameters/thresholds";
 import AppText from "@/ui/AppText";
-import { defineThemedStyles, getTint, useTheme } from "@/ui/theme";
+import { defineThemedStyles, getTint, useAppTheme } from "@/ui/theme";
 
 type Props = { axis: ValueAxis; bands: ReferenceBand[]; height: number };
 
 export default function ValueGrid({ axis, bands, height }: Props) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   return (
     <>
       {axis.ticks.map(({ value }) => (
@@ -41,7 +41,7 @@ export default function ValueGrid({ axis, bands, height }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   line: { position: "absolute", width: "100%", height: 1, backgroundColor: theme.separator },
   band: { position: "absolute", width: "100%" },
   bandLabel: { position: "absolute", left: 6, bottom: 3 },

@@ -3,13 +3,13 @@ import { useServices } from "@/services/context";
 import type { DatePickerProps } from "@/services/types";
 import { formatDate, formatDateTime } from "@/time/formatting";
 import AppText from "@/ui/AppText";
-import { MIN_TOUCH_SIZE, useTheme } from "@/ui/theme";
+import { MIN_TOUCH_SIZE, useAppTheme } from "@/ui/theme";
 
 type Props = Pick<DatePickerProps, "label" | "value" | "mode" | "onChange">;
 
 export default function DateField(props: Props) {
   const { DatePicker } = useServices();
-  const theme = useTheme();
+  const theme = useAppTheme();
   return (
     <DatePicker {...props} accentColor={theme.accent}>
       <View style={styles.value}>

@@ -3,20 +3,20 @@ import { VERBATIM_INPUT } from "@/forms/inputProps";
 import { textStyles } from "@/ui/AppText";
 import Icon from "@/ui/Icon";
 import IconButton from "@/ui/IconButton";
-import { defineThemedStyles, MIN_TOUCH_SIZE, RADII, useTheme } from "@/ui/theme";
+import { defineThemedStyles, MIN_TOUCH_SIZE, RADII, useAppTheme } from "@/ui/theme";
 
 type Props = { value: string; onChange: (value: string) => void };
 
 export default function SearchField({ value, onChange }: Props) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   return (
     <View style={styles.field}>
       <Icon name="search" color="secondaryText" />
       <TextInput
         role="searchbox"
         aria-label="Search buoys"
-        placeholder="Search by name or code"
+        placeholder="Name or code"
         placeholderTextColor={theme.secondaryText}
         returnKeyType="search"
         maxFontSizeMultiplier={2}
@@ -32,7 +32,7 @@ export default function SearchField({ value, onChange }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   field: {
     flexDirection: "row",
     alignItems: "center",

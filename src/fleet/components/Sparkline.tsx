@@ -4,7 +4,7 @@ import { zip } from "es-toolkit/array";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import type { Buoy } from "@/api/types";
-import { getTint, useTheme, type ColorRole } from "@/ui/theme";
+import { getTint, useAppTheme, type ColorRole } from "@/ui/theme";
 import { useLayoutSize } from "@/ui/useLayoutSize";
 
 const HEIGHT = 42;
@@ -27,7 +27,7 @@ function projectSegments(segments: Props["segments"], width: number): Point[][] 
 
 /** The water temperature of the 24 hours before the last record. */
 export default function Sparkline({ segments, color }: Props) {
-  const stroke = useTheme()[color];
+  const stroke = useAppTheme()[color];
   const [size, handleLayout] = useLayoutSize();
   const pointSegments = size ? projectSegments(segments, size.width) : [];
   const lastPoint = pointSegments.at(-1)?.at(-1);

@@ -19,7 +19,7 @@ import { computeCourse } from "@/trajectories/drift";
 import { useTrajectory } from "@/trajectories/hooks/useTrajectory";
 import { buildTrajectoryLines } from "@/trajectories/lines";
 import { playSelectionHaptic } from "@/ui/haptics";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 import type { Size } from "@/ui/useLayoutSize";
 
 const MIN_FOCUS_ZOOM = 10;
@@ -30,7 +30,7 @@ const MIN_SEPARABLE_DISTANCE_M = 25;
 type Props = { buoys: MappedBuoy[]; focusedBuoyId?: string; size: Size; nowMs: number };
 
 export default function FleetMap({ buoys, focusedBuoyId, size, nowMs }: Props) {
-  const theme = useTheme();
+  const theme = useAppTheme();
   const fleetPositions = buoys.map(({ fix }) => fix);
   const focusedFix = buoys.find(({ buoy }) => buoy.id === focusedBuoyId)?.fix;
   const { bounds, liveBounds, canvasProps, fitPositions, centerPosition } = useFleetCamera(

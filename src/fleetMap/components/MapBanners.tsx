@@ -15,7 +15,7 @@ import { defineThemedStyles, RADII } from "@/ui/theme";
 type Props = { query: QueryState; buoys: Buoy[] };
 
 export default function MapBanners({ query, buoys }: Props) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { top } = useSafeAreaInsets();
   const [isListOpen, setIsListOpen] = useState(false);
   const buoysWithoutFix = buoys.filter((buoy) => !getLastFix(buoy));
@@ -53,7 +53,7 @@ export default function MapBanners({ query, buoys }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   banners: { position: "absolute", alignItems: "center", gap: 8, pointerEvents: "box-none" },
   opaqueBackground: {
     alignSelf: "stretch",

@@ -16,7 +16,7 @@ import Section from "@/ui/Section";
 import { defineThemedStyles } from "@/ui/theme";
 
 function ProblemList({ sourceId, group }: { sourceId: string; group: ProblemGroup }) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const query = useImportProblems(sourceId, group);
   return (
     <ListScreen
@@ -72,7 +72,7 @@ export default function ProblemListScreen({
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   rawText: {
     alignSelf: "flex-start",
     maxWidth: "100%",

@@ -7,7 +7,7 @@ import type { MapCanvasProps } from "@/services/mapTypes";
 import AppText from "@/ui/AppText";
 import Icon from "@/ui/Icon";
 import { layoutStyles } from "@/ui/layout";
-import { defineThemedStyles, SCREEN_MARGIN, useTheme } from "@/ui/theme";
+import { defineThemedStyles, SCREEN_MARGIN, useAppTheme } from "@/ui/theme";
 
 /** Google Maps has no event for a failed tile, so a map that does not finish loading has failed. */
 const TILE_TIMEOUT_MS = 15_000;
@@ -20,8 +20,8 @@ type Props = Omit<MapCanvasProps, "colors" | "onTilesLoaded"> & {
 /** Fills its parent with the themed map, and offers a retry when the tiles do not load. */
 export default function BaseMap({ retryOffset, ...canvasProps }: Props) {
   const { MapCanvas } = useServices();
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   const isPhoneOnline = useIsPhoneOnline();
   const [attemptCount, setAttemptCount] = useState(1);
   const [tileState, setTileState] = useState<"loading" | "loaded" | "failed">("loading");
@@ -71,7 +71,7 @@ export default function BaseMap({ retryOffset, ...canvasProps }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   map: { flex: 1, backgroundColor: theme.fill },
   unavailable: { alignItems: "center", justifyContent: "center", gap: 4, padding: SCREEN_MARGIN },
   retry: { position: "absolute", alignSelf: "center" },

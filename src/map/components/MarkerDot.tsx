@@ -2,15 +2,15 @@ import { View } from "react-native";
 import AppText from "@/ui/AppText";
 import Icon from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
-import { defineThemedStyles, RADII, useTheme, type ColorRole } from "@/ui/theme";
+import { defineThemedStyles, RADII, useAppTheme, type ColorRole } from "@/ui/theme";
 
 const TOUCH_SIZE = 48;
 
 type Props = { color: ColorRole; size: number; icon?: IconName; count?: number };
 
 export default function MarkerDot({ color, size, icon, count }: Props) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   return (
     // Android would otherwise flatten this view, and size the marker by the dot.
     <View collapsable={false} style={styles.touchTarget}>
@@ -26,7 +26,7 @@ export default function MarkerDot({ color, size, icon, count }: Props) {
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   touchTarget: {
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,

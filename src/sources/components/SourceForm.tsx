@@ -4,6 +4,7 @@ import { Controller, useForm, useWatch } from "react-hook-form";
 import type { Source } from "@/api/types";
 import FormScreen from "@/forms/FormScreen";
 import { VERBATIM_INPUT } from "@/forms/inputProps";
+import SwitchField from "@/forms/SwitchField";
 import TextField from "@/forms/TextField";
 import { useFormActions } from "@/forms/useFormActions";
 import ConnectionTest from "@/sources/components/ConnectionTest";
@@ -12,7 +13,6 @@ import { getSourceFormDefaults, sourceFormSchema, TIME_ZONE_OPTIONS } from "@/so
 import Button from "@/ui/Button";
 import ChoiceRow from "@/ui/ChoiceRow";
 import Section from "@/ui/Section";
-import SwitchRow from "@/ui/SwitchRow";
 
 export default function SourceForm({ source }: { source?: Source }) {
   const { saveSource, deleteSource } = useSourceActions();
@@ -49,13 +49,7 @@ export default function SourceForm({ source }: { source?: Source }) {
         />
         <TextField control={control} name="port" label="Port" keyboardType="number-pad" />
         <TextField control={control} name="basePath" label="Base path" {...VERBATIM_INPUT} />
-        <Controller
-          control={control}
-          name="useTls"
-          render={({ field }) => (
-            <SwitchRow title="Use TLS" value={field.value} onChange={field.onChange} />
-          )}
-        />
+        <SwitchField control={control} name="useTls" label="Use TLS" />
       </Section>
       <Section title="Login">
         <TextField

@@ -4,7 +4,7 @@ import { useServices } from "@/services/context";
 import { useSources } from "@/sources/hooks/useSources";
 import { useSyncRequest } from "@/sources/hooks/useSyncRequest";
 import { isSyncing } from "@/sources/syncStatus";
-import { useTheme } from "@/ui/theme";
+import { useAppTheme } from "@/ui/theme";
 
 /** A long import continues without the spinner; the screens show its progress. */
 const MAX_SPINNER_DURATION_MS = 10_000;
@@ -12,7 +12,7 @@ const MAX_SPINNER_DURATION_MS = 10_000;
 /** Returns a scroll view's `refreshControl`, and the notice for a sync that could not start. */
 export function usePullToSync() {
   const { RefreshControl } = useServices();
-  const theme = useTheme();
+  const theme = useAppTheme();
   const { data: sources = [] } = useSources();
   const syncRequest = useSyncRequest();
   const [isPullRecent, setIsPullRecent] = useState(false);

@@ -11,7 +11,7 @@ import Card from "@/ui/Card";
 import Icon from "@/ui/Icon";
 import { layoutStyles } from "@/ui/layout";
 import { formatCount } from "@/ui/numbers";
-import { defineThemedStyles, useTheme } from "@/ui/theme";
+import { defineThemedStyles, useAppTheme } from "@/ui/theme";
 import { useLayoutSize } from "@/ui/useLayoutSize";
 
 const BAR_HEIGHT = 32;
@@ -21,8 +21,8 @@ const MIN_SPAN_WIDTH = 2;
 type RowProps = HealthTimeline["codes"][number] & { range: TimeRange; width: number };
 
 function CodeRow({ code, count, spans, range, width }: RowProps) {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useAppTheme();
+  const styles = useThemedStyles();
   const warning = getValueWarning("health", code);
   const color = warning?.color ?? "success";
   const rectangles = spans.map(({ startAt, endAt }) => {
@@ -57,7 +57,7 @@ export default function HealthTimelineCard({
   timeline: HealthTimeline;
   range: TimeRange;
 }) {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const [size, handleLayout] = useLayoutSize();
   const viewport = useDerivedValue(() => range);
   return (
@@ -72,7 +72,7 @@ export default function HealthTimelineCard({
   );
 }
 
-const useStyles = defineThemedStyles((theme) => ({
+const useThemedStyles = defineThemedStyles((theme) => ({
   card: { gap: 4, overflow: "hidden" },
   rows: { gap: 20 },
   row: { gap: 8 },

@@ -70,5 +70,4 @@ export const importProblems = pgTable(
   ],
 );
 
-export type SyncedFileRow = typeof syncedFiles.$inferSelect;
 export type NewImportProblem = typeof importProblems.$inferInsert;
