@@ -20,14 +20,12 @@ export type PendingFile = FileNameParts & {
   needsExactTime: boolean;
   /** Set when the file is unchanged unless its exact time differs from this date. */
   syncedModifiedAt: Date | null;
-  /** The source's offset when the file was last read. */
-  syncedUtcOffsetMin: number | null;
 };
 
 async function loadSyncedFiles(db: Database, sourceId: string, paths: string[]) {
-  const { path, buoyId, size, modifiedAt, utcOffsetMin, readGeneration } = syncedFiles;
+  const { path, buoyId, size, modifiedAt, readGeneration } = syncedFiles;
   const rows = await db
-    .select({ path, buoyId, size, modifiedAt, utcOffsetMin, readGeneration })
+    .select({ path, buoyId, size, modifiedAt, readGeneration })
     .from(syncedFiles)
     .where(and(eq(syncedFiles.sourceId, sourceId), matchAny(path, paths)));
   return new Map(rows.map((row) => [row.path, row]));
@@ -74,7 +72,6 @@ export async function findPendingFiles(
       listedTime,
       needsExactTime,
       syncedModifiedAt: matchesListing ? synced.modifiedAt : null,
-      syncedUtcOffsetMin: synced?.utcOffsetMin ?? null,
     };
   });
 }
