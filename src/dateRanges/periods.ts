@@ -43,7 +43,7 @@ export function resolvePeriod(period: Period, nowMs = Date.now()): TimeRange {
   };
 }
 
-/** Switches `period` to `kind`, keeping its dates where that kind has any. */
+/** Switches `period` to `kind`, keeping its dates for a day or a range. */
 export function changePeriodKind(period: Period, kind: Period["kind"], nowMs: number): Period {
   const { fromMs, toMs } = resolvePeriod(period, nowMs);
   if (kind === "day") return createDayPeriod(toMs);

@@ -38,8 +38,8 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 10,
-    paddingHorizontal: 14,
+    gap: 8,
+    paddingHorizontal: 12,
     borderRadius: RADII.tile,
   },
   texts: { paddingVertical: 12 },
