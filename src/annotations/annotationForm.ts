@@ -23,7 +23,7 @@ export const annotationFormSchema = z
   .transform(({ text, hasPeriod, startAt, endAt, excludedParams }) => ({
     text,
     // The pickers show minutes, so a period covers its first and last minute in full.
-    startAt: dayjs(startAt).startOf("minute").toISOString(),
+    startAt: truncateToMinute(startAt).toISOString(),
     endAt: hasPeriod ? dayjs(endAt).endOf("minute").toISOString() : null,
     excludedParams: hasPeriod ? excludedParams : [],
   }));
@@ -36,7 +36,7 @@ export type AnnotationFormControl = Control<
   z.output<typeof annotationFormSchema>
 >;
 
-function truncateToMinute(instant: string | undefined): Date {
+function truncateToMinute(instant: Date | string | undefined): Date {
   return dayjs(instant).startOf("minute").toDate();
 }
 

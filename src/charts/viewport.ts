@@ -8,6 +8,11 @@ export function getSpanMs(range: TimeRange): number {
   return range.toMs - range.fromMs;
 }
 
+export function isZoomedIn(viewport: TimeRange, limits: TimeRange): boolean {
+  "worklet";
+  return getSpanMs(viewport) < getSpanMs(limits);
+}
+
 /** Returns 0 at the left edge of `viewport` and 1 at its right edge. */
 export function getTimeRatio(viewport: TimeRange, timeMs: number): number {
   "worklet";

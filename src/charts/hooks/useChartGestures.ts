@@ -3,7 +3,7 @@ import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { snapToReading, type SeriesData } from "@/charts/series";
-import { getSpanMs, getTimeAtRatio, panViewport, zoomViewport } from "@/charts/viewport";
+import { getTimeAtRatio, isZoomedIn, panViewport, zoomViewport } from "@/charts/viewport";
 import type { TimeRange } from "@/time/durations";
 
 const CURSOR_REPORT_INTERVAL_MS = 100;
@@ -62,7 +62,7 @@ export function useChartGestures(
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onChange((event) => {
       "worklet";
-      const isZoomed = getSpanMs(viewport.get()) < getSpanMs(range);
+      const isZoomed = isZoomedIn(viewport.get(), range);
       if (isZoomed) viewport.set(panViewport(viewport.get(), -event.changeX / width, range));
       else moveCursor(event);
     })

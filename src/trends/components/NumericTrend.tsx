@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { NumericParameterName } from "@/api/types";
-import { getSpanMs } from "@/charts/viewport";
+import { isZoomedIn } from "@/charts/viewport";
 import ConnectionBanner from "@/connection/ConnectionBanner";
 import type { TimeRange } from "@/time/durations";
 import type { TrendSubject } from "@/trends/comparison";
@@ -36,9 +36,7 @@ export default function NumericTrend({ view, param, subjects, onCompare }: Props
           series={series}
           range={range}
           visibleRange={zoomRange ?? range}
-          onVisibleRangeChange={(next) =>
-            setZoomRange(getSpanMs(next) < getSpanMs(range) ? next : null)
-          }
+          onVisibleRangeChange={(next) => setZoomRange(isZoomedIn(next, range) ? next : null)}
         />
       ) : (
         <ChartPlaceholder view={view} param={param} query={query} />
