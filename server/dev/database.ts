@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { parseDatabaseUrl } from "@/config";
 import { runWithClient } from "@/db/client";
-import { migrateDatabase } from "@/db/migrations";
 import { getErrorMessage } from "@/errors";
+import { migrateDatabase } from "@/migrations";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/neritic_dev";
 

@@ -1,6 +1,6 @@
 import { parseDatabaseUrl } from "@/config";
-import { migrateDatabase } from "@/db/migrations";
 import { runEntryPoint } from "@/lifecycle";
+import { migrateDatabase } from "@/migrations";
 
 await runEntryPoint(async () => {
   await migrateDatabase(parseDatabaseUrl(process.env));

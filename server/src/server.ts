@@ -6,8 +6,8 @@ import { startAlertScheduler } from "@/alerts/scheduler";
 import { createApp } from "@/app";
 import type { Config } from "@/config";
 import { createContext } from "@/context";
-import { assertMigrated } from "@/db/migrations";
 import { createLogger } from "@/logger";
+import { assertMigrated } from "@/migrations";
 import { startSyncThread } from "@/sync/syncThread";
 import { MINUTE_MS, SECOND_MS } from "@/time";
 

@@ -5,7 +5,8 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runWithClient } from "@/db/client";
 
 const MIGRATION_CONFIG = {
-  migrationsFolder: fileURLToPath(new URL("../../migrations", import.meta.url)),
+  // The path is the same from src/ and from the bundle in dist/.
+  migrationsFolder: fileURLToPath(new URL("../migrations", import.meta.url)),
 };
 
 export function migrateDatabase(databaseUrl: string): Promise<void> {
