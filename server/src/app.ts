@@ -1,5 +1,4 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
-import { compress } from "hono/compress";
 import { cors } from "hono/cors";
 import { secureHeaders } from "hono/secure-headers";
 import { createAlertsRouter } from "@/alerts/handlers";
@@ -9,6 +8,7 @@ import type { ServerContext } from "@/context";
 import { RequestError } from "@/errors";
 import { createExportRouter } from "@/export/handlers";
 import { createHealthRouter } from "@/health";
+import { compressJson } from "@/http/compression";
 import { createErrorHandler } from "@/http/errorHandler";
 import { limitBodySize, rejectUnknownHosts, rejectWebPages, requireToken } from "@/http/guards";
 import { logRequests } from "@/http/requestLogger";
@@ -43,12 +43,14 @@ export function createApp(context: ServerContext, allowedOrigins: string[] = [])
   app.use(logRequests(logger), secureHeaders({ strictTransportSecurity: false }));
   app.route("/", createHealthRouter(context));
 
+  app.use(rejectWebPages(allowedOrigins));
+  if (allowedOrigins.length > 0) {
+    app.use(cors({ origin: allowedOrigins, exposeHeaders: ["ETag"], maxAge: 600 }));
+  }
   app.use(
-    rejectWebPages(allowedOrigins),
-    cors({ origin: allowedOrigins, exposeHeaders: ["ETag"], maxAge: 600 }),
     config.API_TOKEN ? requireToken(config.API_TOKEN) : rejectUnknownHosts(config.ALLOWED_HOSTS),
     limitBodySize(),
-    compress(),
+    compressJson(),
   );
   for (const createFeatureRouter of ROUTER_FACTORIES) app.route("/", createFeatureRouter(context));
   app.all("*", () => {

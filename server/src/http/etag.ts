@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import type { MiddlewareHandler } from "hono";
 import { etag, RETAINED_304_HEADERS } from "hono/etag";
 
@@ -6,5 +7,11 @@ const CORS_HEADERS = ["access-control-allow-origin", "access-control-expose-head
 
 /** Answers 304 when If-None-Match equals the hash of the response body. */
 export function revalidateWithEtag(): MiddlewareHandler {
-  return etag({ retainedHeaders: [...RETAINED_304_HEADERS, ...CORS_HEADERS] });
+  return etag({
+    // The compressed and the uncompressed body share the tag.
+    weak: true,
+    retainedHeaders: [...RETAINED_304_HEADERS, ...CORS_HEADERS],
+    // The default digest waits for the thread pool once per 256 KB.
+    generateDigest: (body) => new Uint8Array(hash("sha1", body, "buffer")).buffer,
+  });
 }
