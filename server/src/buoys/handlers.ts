@@ -1,7 +1,7 @@
 import {
   createBuoy,
   deleteBuoy,
-  listBuoys,
+  listBuoysAsJson,
   listSystemStarts,
   setArchiveTime,
   updateBuoy,
@@ -23,7 +23,9 @@ export function createBuoysRouter(context: ServerContext) {
   const router = createRouter();
   router.get(listBuoysRoute.path, revalidateWithEtag());
   return router
-    .openapi(listBuoysRoute, async (c) => c.json(await listBuoys(db), 200))
+    .openapi(listBuoysRoute, async (c) =>
+      c.body(await listBuoysAsJson(db), 200, { "Content-Type": "application/json" }),
+    )
     .openapi(createBuoyRoute, async (c) => {
       const buoy = await createBuoy(db, { ...c.req.valid("json"), createdAt: getNow() });
       wakeSyncScheduler();

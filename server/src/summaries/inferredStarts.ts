@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { Database } from "@/db/client";
 import type { BuoyRow } from "@/db/schema";
+import { bindInterval } from "@/db/times";
 import { getGapThresholdMs } from "@/series/gaps";
 import type { TimeRange } from "@/time";
 
@@ -26,7 +27,7 @@ export async function refreshInferredStarts(
         from readings
         where buoy_id = ${buoy.id} and ts between ${previousTs} and ${nextTs}
       ) as spaced_readings
-      where not has_event_column and gap > ${getGapThresholdMs(buoy)} * interval '1 ms'
+      where not has_event_column and gap > ${bindInterval(getGapThresholdMs(buoy))}
     ), obsolete_starts as (
       delete from system_start_events
       where buoy_id = ${buoy.id} and is_inferred and ts between ${from} and ${nextTs}

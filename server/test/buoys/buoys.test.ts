@@ -65,3 +65,22 @@ test("answers an unchanged poll with 304", async ({ server }) => {
   const condition = { "If-None-Match": headers.get("ETag") };
   expect((await server.sendRequest("GET", "/buoys", undefined, condition)).status).toBe(304);
 });
+
+test("answers a poll after a change with the new list", async ({ server, buoy }) => {
+  const { headers } = await server.sendRequest("GET", "/buoys");
+  await server.sendRequest("DELETE", `/buoys/${buoy.id}`);
+  const condition = { "If-None-Match": headers.get("ETag") };
+  expect((await server.sendRequest("GET", "/buoys", undefined, condition)).body).toEqual([]);
+});
+
+test("lists a buoy without readings as it was created", async ({ server, buoy }) => {
+  expect(await server.getBody("/buoys")).toEqual([buoy]);
+});
+
+test("lists a buoy with readings as an update returns it", async ({ server, ftp, buoy }) => {
+  uploadRows(ftp, [{ health: "}{", event: "START" }]);
+  await server.runSync();
+  const input = { ...buoy, notes: 'Ends with "}' };
+  const { body: updatedBuoy } = await server.sendRequest("PUT", `/buoys/${buoy.id}`, input);
+  expect(await server.getBody("/buoys")).toEqual([updatedBuoy]);
+});
