@@ -1,95 +1,73 @@
-import { and, max, min, sql, type SQL } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { between, sql, type SQL } from "drizzle-orm";
+import { range, sumBy } from "es-toolkit";
 import { getOnlyRow, type Database } from "@/db/client";
-import { matchReadings, readings } from "@/db/schema";
-import { addMs, getElapsedMs, type TimeRange } from "@/time";
+import { readings } from "@/db/schema";
+import { bindInterval, convertToEpochMs, formatInstant } from "@/db/times";
+import { addMs, getElapsedMs } from "@/time";
 import { MAX_POINT_COUNT, SUM_SCALE, type Bucket } from "@/trends/downsampling";
+import { matchBucket, selectValues, type Series } from "@/trends/series";
 
 const BUCKET_COUNT = MAX_POINT_COUNT / 2;
 /** PostgreSQL does not parallelize the bucket query, so its parts run on separate connections. */
 const PARTITION_COUNT = 4;
 const BUCKETS_PER_PARTITION = BUCKET_COUNT / PARTITION_COUNT;
 
-export type Series = { buoyId: string; range: TimeRange; column: PgColumn; isIncluded: SQL };
+const SCALED_VALUE = sql`(value * ${SUM_SCALE})::bigint`;
 
-function convertToEpochMs(timestamp: SQL | PgColumn): SQL<number> {
-  return sql<number>`round(date_part('epoch', ${timestamp}) * 1000)`;
+/** One JSON array decodes several times faster than its elements do as rows. */
+async function queryBuckets(db: Database, bucketQuery: SQL): Promise<Bucket[]> {
+  const { rows } = await db.execute<{ buckets: Bucket[] | null }>(sql`
+    select json_agg(formatted_bucket) as buckets
+    from (
+      select count, scaled_sum::text as "scaledSum", min, max,
+        ${formatInstant(sql`min_ts`)} as "minTs", ${formatInstant(sql`max_ts`)} as "maxTs",
+        ${convertToEpochMs(sql`first_ts`)} as "firstEpochMs",
+        ${convertToEpochMs(sql`last_ts`)} as "lastEpochMs"
+      from (${bucketQuery}) as bucket
+      order by first_ts
+    ) as formatted_bucket`);
+  return getOnlyRow(rows).buckets ?? [];
 }
 
-/** `valueCount` stops one above `MAX_POINT_COUNT`. */
-async function loadExtent(db: Database, { buoyId, range, isIncluded }: Series) {
-  const isInRange = matchReadings(buoyId, range);
-  const firstValues = sql`select from ${readings} where ${isInRange} and ${isIncluded} order by ts limit ${MAX_POINT_COUNT + 1}`;
-  const rows = await db
-    .select({
-      firstAt: min(readings.ts),
-      lastAt: max(readings.ts),
-      valueCount: sql<number>`(select count(*)::int from (${firstValues}) as first_values)`,
-    })
-    .from(readings)
-    .where(isInRange);
-  return getOnlyRow(rows);
-}
-
-async function loadSingleReadingBuckets(db: Database, series: Series): Promise<Bucket[]> {
-  const { buoyId, range, column, isIncluded } = series;
-  const rows = await db
-    .select({ time: convertToEpochMs(readings.ts), value: sql<number>`${column}` })
-    .from(readings)
-    .where(and(matchReadings(buoyId, range), isIncluded))
-    .orderBy(readings.ts)
-    .limit(MAX_POINT_COUNT);
-
-  return rows.map(({ time, value }) => ({
-    count: 1,
-    scaledSum: Math.round(value * SUM_SCALE).toString(),
-    min: value,
-    max: value,
-    minTime: time,
-    maxTime: time,
-    firstTime: time,
-    lastTime: time,
-  }));
-}
-
-/** Reads each bucket with its own index range scan, which needs no sorting or hashing. */
-async function loadPartition(db: Database, series: Series, startAt: Date, bucketMs: number) {
-  const { buoyId, range, column, isIncluded } = series;
-  const getBucketStart = (index: SQL) =>
-    sql`${startAt}::timestamptz + ${index} * (${bucketMs} * interval '1 ms')`;
-  const { rows } = await db.execute<Bucket>(sql`
-    select count, "scaledSum", min, max,
-      ${convertToEpochMs(sql`times[array_position(numbers, min)]`)} as "minTime",
-      ${convertToEpochMs(sql`times[array_position(numbers, max)]`)} as "maxTime",
-      ${convertToEpochMs(sql`times[1]`)} as "firstTime",
-      ${convertToEpochMs(sql`times[count]`)} as "lastTime"
-    from generate_series(0, ${BUCKETS_PER_PARTITION - 1}::int) as bucket_index,
-    lateral (
-      select count(*)::int, sum((number * ${SUM_SCALE})::bigint) as "scaledSum",
-        min(number), max(number), array_agg(number) as numbers, array_agg(ts) as times
-      from (
-        select ts, ${column} as number
-        from readings
-        where buoy_id = ${buoyId} and ${isIncluded}
-          and ts >= ${getBucketStart(sql`bucket_index`)}
-          and ts < least(${getBucketStart(sql`(bucket_index + 1)`)}, ${addMs(range.to, 1)})
-        order by ts
-      ) as bucket_readings
-    ) as bucket
-    where count > 0
-    order by bucket_index`);
-  return rows;
-}
-
-/** The buckets divide the time span that has readings, which may be a small part of the range. */
-export async function loadBuckets(db: Database, series: Series): Promise<Bucket[]> {
-  const { firstAt, lastAt, valueCount } = await loadExtent(db, series);
-  if (!firstAt || !lastAt || valueCount === 0) return [];
-  if (valueCount <= MAX_POINT_COUNT) return loadSingleReadingBuckets(db, series);
-
-  const bucketMs = Math.ceil((getElapsedMs(firstAt, lastAt) + 1) / BUCKET_COUNT);
-  const partitions = Array.from({ length: PARTITION_COUNT }, (_, index) =>
-    loadPartition(db, series, addMs(firstAt, index * BUCKETS_PER_PARTITION * bucketMs), bucketMs),
+function loadSingleValueBuckets(db: Database, series: Series): Promise<Bucket[]> {
+  const isInExtent = between(readings.ts, series.extent.from, series.extent.to);
+  return queryBuckets(
+    db,
+    sql`
+      select 1 as count, ${SCALED_VALUE} as scaled_sum, value as min, value as max,
+        ts as min_ts, ts as max_ts, ts as first_ts, ts as last_ts
+      from (${selectValues(series, isInExtent)} limit ${MAX_POINT_COUNT}) as series_values`,
   );
-  return (await Promise.all(partitions)).flat();
+}
+
+function loadPartition(db: Database, series: Series, partitionIndex: number): Promise<Bucket[]> {
+  const { from, to } = series.extent;
+  const bucketMs = Math.ceil((getElapsedMs(from, to) + 1) / BUCKET_COUNT);
+  const firstStart = addMs(from, partitionIndex * BUCKETS_PER_PARTITION * bucketMs);
+  const lastStart = addMs(firstStart, (BUCKETS_PER_PARTITION - 1) * bucketMs);
+  return queryBuckets(
+    db,
+    sql`
+      select count, scaled_sum, min, max,
+        times[array_position(numbers, min)] as min_ts, times[array_position(numbers, max)] as max_ts,
+        times[1] as first_ts, times[count] as last_ts
+      from generate_series(${firstStart}::timestamptz, ${lastStart}, ${bindInterval(bucketMs)}) as start,
+      lateral (
+        select count(*)::int, sum(${SCALED_VALUE}) as scaled_sum, min(value), max(value),
+          array_agg(value) as numbers, array_agg(ts) as times
+        from (${selectValues(series, matchBucket(series, sql`start`, bucketMs))}) as bucket_values
+      ) as aggregates
+      where count > 0`,
+  );
+}
+
+/** Returns one bucket per value up to `MAX_POINT_COUNT`, otherwise equal parts of the extent. */
+export async function loadBuckets(db: Database, series: Series): Promise<Bucket[]> {
+  if (series.exceedsPointLimit) {
+    const partitions = range(PARTITION_COUNT).map((index) => loadPartition(db, series, index));
+    const buckets = (await Promise.all(partitions)).flat();
+    const valueCount = sumBy(buckets, (bucket) => bucket.count);
+    if (valueCount === 0 || valueCount > MAX_POINT_COUNT) return buckets;
+  }
+  return loadSingleValueBuckets(db, series);
 }

@@ -5,31 +5,32 @@ export const MAX_POINT_COUNT = 2000;
 /** Values are summed as integers of this scale, which is exact for up to 10 decimals. */
 export const SUM_SCALE = 1e10;
 
-/** The aggregate of consecutive readings. Times are epoch milliseconds. */
+/** The aggregate of consecutive readings. */
 export type Bucket = {
   count: number;
   scaledSum: string;
   min: number;
   max: number;
-  minTime: number;
-  maxTime: number;
-  firstTime: number;
-  lastTime: number;
+  /** ISO 8601 in UTC, which sorts as text. */
+  minTs: string;
+  maxTs: string;
+  firstEpochMs: number;
+  lastEpochMs: number;
 };
 
 /** Returns each bucket's minimum and maximum at their own timestamps, in time order. */
 export function buildPoints(buckets: Bucket[], gapThresholdMs: number): TrendPoint[] {
   return buckets.flatMap((bucket, index) => {
-    const minPoint: TrendPoint = { ts: new Date(bucket.minTime).toISOString(), value: bucket.min };
-    const maxPoint: TrendPoint = { ts: new Date(bucket.maxTime).toISOString(), value: bucket.max };
+    const minPoint: TrendPoint = { ts: bucket.minTs, value: bucket.min };
+    const maxPoint: TrendPoint = { ts: bucket.maxTs, value: bucket.max };
     const [firstPoint, secondPoint] =
-      bucket.minTime <= bucket.maxTime ? [minPoint, maxPoint] : [maxPoint, minPoint];
+      bucket.minTs <= bucket.maxTs ? [minPoint, maxPoint] : [maxPoint, minPoint];
 
     const previousBucket = buckets[index - 1];
-    if (previousBucket && bucket.firstTime - previousBucket.lastTime > gapThresholdMs) {
+    if (previousBucket && bucket.firstEpochMs - previousBucket.lastEpochMs > gapThresholdMs) {
       firstPoint.isAfterGap = true;
     }
-    return bucket.minTime === bucket.maxTime ? [firstPoint] : [firstPoint, secondPoint];
+    return bucket.minTs === bucket.maxTs ? [firstPoint] : [firstPoint, secondPoint];
   });
 }
 

@@ -1,4 +1,3 @@
-import { getBuoyRow } from "@/buoys/queries";
 import type { ServerContext } from "@/context";
 import { createRouter } from "@/http/router";
 import { getHealthTimeline } from "@/trends/healthTimeline";
@@ -7,12 +6,10 @@ import { getTrend } from "@/trends/trend";
 
 export function createTrendsRouter({ db }: ServerContext) {
   return createRouter()
-    .openapi(getTrendRoute, async (c) => {
-      const buoy = await getBuoyRow(db, c.req.valid("param").id);
-      return c.json(await getTrend(db, buoy, c.req.valid("query")), 200);
-    })
-    .openapi(getHealthTimelineRoute, async (c) => {
-      const buoy = await getBuoyRow(db, c.req.valid("param").id);
-      return c.json(await getHealthTimeline(db, buoy, c.req.valid("query")), 200);
-    });
+    .openapi(getTrendRoute, async (c) =>
+      c.json(await getTrend(db, c.req.valid("param").id, c.req.valid("query")), 200),
+    )
+    .openapi(getHealthTimelineRoute, async (c) =>
+      c.json(await getHealthTimeline(db, c.req.valid("param").id, c.req.valid("query")), 200),
+    );
 }

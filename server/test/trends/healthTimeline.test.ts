@@ -29,3 +29,19 @@ test("a data gap ends a span", async ({ server, buoy }) => {
   const { codes } = await getTimeline(server, buoy, ["OK", null, null, null, "OK"]);
   expect(codes[0].spans).toHaveLength(2);
 });
+
+test("a data gap that is shorter than the upload interval ends a span", async ({
+  server,
+  buoy,
+}) => {
+  const schedule = { uploadIntervalMin: 360, offlineThresholdMin: 720 };
+  await server.sendRequest("PUT", `/buoys/${buoy.id}`, { ...buoy, ...schedule });
+  const { codes } = await getTimeline(server, buoy, ["OK", null, null, null, "OK"]);
+  expect(codes[0].spans).toHaveLength(2);
+});
+
+test("lists 20 codes and counts the readings of all", async ({ server, buoy }) => {
+  const distinctCodes = Array.from({ length: 25 }, (_, index) => `E${index}`);
+  const { codes, count } = await getTimeline(server, buoy, distinctCodes);
+  expect([codes.length, count]).toEqual([20, 25]);
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { describe, expect } from "vitest";
 import { readings } from "@/db/schema";
@@ -54,6 +55,22 @@ describe("points", () => {
   test("are not downsampled up to 2,000", async ({ server, buoy }) => {
     await insertSeries(server, buoy, "tempC", Array(2000).fill(5));
     expect((await getTrend(server, buoy, YEAR_2026)).points).toHaveLength(2000);
+  });
+
+  test("are not downsampled when only 2,000 of more readings have a value", async ({
+    server,
+    buoy,
+  }) => {
+    await insertSeries(server, buoy, "tempC", [...Array(2000).fill(5), null]);
+    expect((await getTrend(server, buoy, YEAR_2026)).points).toHaveLength(2000);
+  });
+
+  test("mark the end of a data gap in a downsampled series", async ({ server, buoy }) => {
+    await insertSeries(server, buoy, "tempC", Array(8000).fill(5).fill(null, 3600, 4320));
+    const { points } = await getTrend(server, buoy, YEAR_2026);
+    expect(points.filter((point) => point.isAfterGap)).toMatchObject([
+      { ts: "2026-04-04T00:00:00.000Z" },
+    ]);
   });
 
   test("mark the end of a data gap", async ({ server, buoy }) => {
@@ -137,10 +154,20 @@ describe("range", () => {
   });
 });
 
+test("answers 404 for an unknown buoy", async ({ server }) => {
+  expect((await getTrend(server, { id: randomUUID() })).code).toBe("not_found");
+});
+
 describe("hypoxic hours", () => {
   test("add up the time below 2 mg/L", async ({ server, buoy }) => {
     await insertSeries(server, buoy, "doMgL", [5, 1.9, 1, 0, 2, 5]);
     expect((await getTrend(server, buoy, { param: "do_mgl" })).hypoxicHours).toBe(1);
+  });
+
+  test("include every episode of a downsampled series", async ({ server, buoy }) => {
+    const values = Array(8000).fill(5).fill(1, 101, 104).fill(1, 7003, 7009);
+    await insertSeries(server, buoy, "doMgL", values);
+    expect((await getTrend(server, buoy, { param: "do_mgl", ...YEAR_2026 })).hypoxicHours).toBe(3);
   });
 
   test.for([20, 360])(
