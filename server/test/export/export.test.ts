@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
-import { buildBuoyInput, FEBRUARY_3, insertReadings, insertSeries } from "../support/factories";
+import {
+  buildBuoyInput,
+  FEBRUARY_3,
+  insertReadings,
+  insertSeries,
+  YEAR_2026,
+} from "../support/factories";
 import { test } from "../support/fixtures";
 
 async function exportLines(server, query) {
@@ -24,6 +30,23 @@ test("merges all buoys by time, then code", async ({ server, source, buoy }) => 
     "2026-02-03T00:00:00Z,B01,1",
     "2026-02-03T00:20:00Z,A01,",
     "2026-02-03T00:20:00Z,B01,2",
+  ]);
+});
+
+test("exports each of many readings once, in order", async ({ server, buoy }) => {
+  const values = Array.from({ length: 12_000 }, (_, index) => index);
+  await insertSeries(server, buoy, "tempC", values, 7);
+  const [, ...lines] = await exportLines(server, { ...YEAR_2026, params: "temp_c" });
+  expect(lines.map((line) => Number(line.split(",")[2]))).toEqual(values);
+});
+
+test("includes both bounds of the range", async ({ server, buoy }) => {
+  await insertSeries(server, buoy, "tempC", [1, 2, 3, 4], 10);
+  const range = { from: "2026-02-03T00:10:00Z", to: "2026-02-03T00:20:00Z" };
+  expect(await exportLines(server, { ...range, params: "temp_c" })).toEqual([
+    "timestamp,buoy_code,temp_c",
+    "2026-02-03T00:10:00Z,B01,2",
+    "2026-02-03T00:20:00Z,B01,3",
   ]);
 });
 
@@ -53,6 +76,7 @@ test.for([
   ["@SUM(A1)", "'@SUM(A1)"],
   ["-2+3", "'-2+3"],
   ["-5", "-5"],
+  ["=A1,B1", `"'=A1,B1"`],
   ['LOW,"BATT"', '"LOW,""BATT"""'],
 ])("writes the health code %s as %s", async ([code, expectedCell], { server, buoy }) => {
   await insertSeries(server, buoy, "healthCode", [code]);

@@ -4,17 +4,15 @@ import { startServerProcess } from "../../dev/processes";
 import { YEAR_2026 } from "../support/factories";
 import { test as baseTest } from "../support/fixtures";
 
-const ROW_COUNT = 35_000;
+const ROW_COUNT = 200_000;
 
 const test = baseTest.extend({
   /** Serves an export of many slices that exceeds the socket buffers, so an unread one stays open. */
   apiUrl: async ({ databaseUrl, server, buoy }, provide) => {
-    for (let index = 0; index < 10; index++)
-      await server.postBody("/buoys", { ...buoy, code: `C${index}` });
     await server.db.execute(sql`
       insert into readings (buoy_id, ts, health, source_file, source_line, has_event_column)
-      select ${buoy.id}, ${YEAR_2026.from}::timestamptz + index * interval '15 minutes',
-        (select string_agg(md5(part || ' ' || index), '') from generate_series(1, 40) as part),
+      select ${buoy.id}, ${YEAR_2026.from}::timestamptz + index * interval '2 minutes',
+        (select string_agg(md5(part || ' ' || index), '') from generate_series(1, 6) as part),
         'factory.csv', 2, true
       from generate_series(1, ${ROW_COUNT}::int) as index`);
     const replica = await startServerProcess({ DATABASE_URL: databaseUrl });
@@ -37,7 +35,9 @@ async function countCopyStatements({ db }) {
 }
 
 test("an aborted download leaves no statement running", async ({ apiUrl, server }) => {
-  await (await startExport(apiUrl)).body.cancel();
+  for await (const chunk of (await startExport(apiUrl)).body) {
+    if (Buffer.from(chunk).includes("B01")) break;
+  }
   await expect.poll(() => countCopyStatements(server)).toBe(0);
 });
 

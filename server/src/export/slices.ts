@@ -1,0 +1,23 @@
+import { range } from "es-toolkit";
+import type { Database } from "@/db/client";
+import { countRows } from "@/export/queries";
+import type { ExportQuery } from "@/export/routes";
+import { DAY_MS, getElapsedMs, type TimeRange } from "@/time";
+
+const ROWS_PER_SLICE = 5000;
+
+function splitRange({ from, to }: TimeRange, partMs: number): TimeRange[] {
+  return range(from.getTime(), to.getTime() + 1, partMs).map((startMs) => ({
+    from: new Date(startMs),
+    to: new Date(Math.min(startMs + partMs - 1, to.getTime())),
+  }));
+}
+
+/** Splits each week that has rows into equal time slices, of at most `ROWS_PER_SLICE` on average. */
+export async function* generateSlices(db: Database, query: ExportQuery): AsyncGenerator<TimeRange> {
+  for (const week of splitRange(query, 7 * DAY_MS)) {
+    const sliceCount = Math.ceil((await countRows(db, query.buoy, week)) / ROWS_PER_SLICE);
+    if (sliceCount === 0) continue;
+    yield* splitRange(week, Math.ceil((getElapsedMs(week.from, week.to) + 1) / sliceCount));
+  }
+}
