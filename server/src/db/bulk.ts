@@ -4,13 +4,18 @@ import { chunk } from "es-toolkit";
 import type { Database } from "@/db/client";
 
 const MAX_ROWS_PER_STATEMENT = 10_000;
+const ESCAPE_FREE_DATA_TYPES = ["number", "boolean", "date"];
 
 /** Binds `values` as one array parameter of the type of `column`. */
 export function bindArray(column: PgColumn, values: readonly unknown[]): SQL {
   const driverValues = values.map((value) =>
     value === null || value === undefined ? null : column.mapToDriverValue(value),
   );
-  return sql`${sql.param(driverValues)}::${sql.raw(column.getSQLType())}[]`;
+  // The driver's escaping of each element is slow. For these types, JSON is valid array syntax.
+  const parameter = ESCAPE_FREE_DATA_TYPES.includes(column.dataType)
+    ? `{${JSON.stringify(driverValues).slice(1, -1)}}`
+    : driverValues;
+  return sql`${sql.param(parameter)}::${sql.raw(column.getSQLType())}[]`;
 }
 
 /** Like Drizzle's `inArray`, without its limit of 65,535 values. */

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { isNumericCell } from "@/parser/cells";
 import { isEmptyLine, parseHeader, splitCells, type Header } from "@/parser/lines";
@@ -21,6 +22,8 @@ export const OVERSIZED_FILE: ParsedFile = {
 
 /** Bounds the memory for a file of very short lines. */
 const MAX_LINE_COUNT = 1_000_000;
+/** About a millisecond of parsing. In between, queries and other syncs make progress. */
+const LINES_PER_YIELD = 100;
 
 function listNonEmptyLines(texts: string[]): Line[] {
   return texts
@@ -30,11 +33,6 @@ function listNonEmptyLines(texts: string[]): Line[] {
       isTerminated: index < texts.length - 1,
     }))
     .filter((line) => !isEmptyLine(line.text));
-}
-
-function findFirstHeader(lines: Line[]): Header | null {
-  const headerLine = lines.find((line) => parseHeader(line.text));
-  return headerLine ? parseHeader(headerLine.text) : null;
 }
 
 /** A units row holds no number, and no date or time such as "02-03" or "10:20". */
@@ -48,7 +46,10 @@ function describeLine(line: Line, kind: ParseProblem["kind"]): ParseProblem {
 }
 
 /** Parses a logger's CSV file. Invalid content is reported in the result and never throws. */
-export function parseLoggerFile(content: Uint8Array, options: TimestampOptions): ParsedFile {
+export async function parseLoggerFile(
+  content: Uint8Array,
+  options: TimestampOptions,
+): Promise<ParsedFile> {
   const texts = legacyHookDecode(content).split(/\r\n|\r|\n/, MAX_LINE_COUNT + 1);
   if (texts.length > MAX_LINE_COUNT) return OVERSIZED_FILE;
 
@@ -56,14 +57,16 @@ export function parseLoggerFile(content: Uint8Array, options: TimestampOptions):
   const lines = listNonEmptyLines(texts);
   // A logger that appends after a restart repeats its title lines along with the header.
   const titleTexts = new Set<string>();
+  const lineHeaders = lines.map((line) => parseHeader(line.text));
   // The first header applies to the data rows above it too.
-  let header = findFirstHeader(lines);
+  let header = lineHeaders.find((lineHeader) => lineHeader !== null);
   if (!header)
     return { ...file, fileProblem: lines[0] && describeLine(lines[0], "missing_header") };
   let section: "titles" | "units" | "data" = "titles";
 
-  for (const line of lines) {
-    const nextHeader = parseHeader(line.text);
+  for (const [index, line] of lines.entries()) {
+    if ((index + 1) % LINES_PER_YIELD === 0) await yieldToEventLoop();
+    const nextHeader = lineHeaders[index];
     if (nextHeader) {
       header = nextHeader;
       section = "units";

@@ -1,5 +1,5 @@
-import { and, between, desc, eq, isNotNull, max, or, sql } from "drizzle-orm";
-import { getOnlyRow, type Database } from "@/db/client";
+import { and, between, desc, eq, isNotNull, or, sql, type SQL } from "drizzle-orm";
+import type { Database } from "@/db/client";
 import { buoys, matchReadings, readings, systemStartEvents, type BuoyRow } from "@/db/schema";
 import { getGapThresholdMs } from "@/series/gaps";
 import { refreshInferredStarts } from "@/summaries/inferredStarts";
@@ -26,22 +26,15 @@ export async function listDeployTimes(db: Database, buoyId: string, range: TimeR
   return events.map((event) => event.ts);
 }
 
-async function findLastRecordTime(db: Database, buoyId: string) {
-  const rows = await db
-    .select({ ts: max(readings.ts) })
-    .from(readings)
-    .where(eq(readings.buoyId, buoyId));
-  return getOnlyRow(rows).ts;
-}
-
-async function findLastFix(db: Database, buoyId: string) {
-  const [fix] = await db
+/** Before the table is first analyzed, `max(ts)` would read every row of the buoy. */
+async function findLastReading(db: Database, buoyId: string, condition?: SQL) {
+  const [reading] = await db
     .select({ ts: readings.ts, lat: readings.lat, lon: readings.lon })
     .from(readings)
-    .where(and(eq(readings.buoyId, buoyId), isNotNull(readings.lat)))
+    .where(and(eq(readings.buoyId, buoyId), condition))
     .orderBy(desc(readings.ts))
     .limit(1);
-  return fix;
+  return reading;
 }
 
 async function loadSummary(
@@ -69,12 +62,14 @@ export async function refreshBuoyState(
   change: ReadingChange,
 ): Promise<void> {
   await refreshInferredStarts(db, buoy, change.range);
-  const lastRecordAt = await findLastRecordTime(db, buoy.id);
+  const lastRecordAt = (await findLastReading(db, buoy.id))?.ts;
   if (!lastRecordAt) return;
 
   // For a buoy without GPS, the search for a fix would scan its whole history.
   const hasAnyFix = change.hasNewFix || buoy.lastFixAt !== null;
-  const lastFix = hasAnyFix ? await findLastFix(db, buoy.id) : undefined;
+  const lastFix = hasAnyFix
+    ? await findLastReading(db, buoy.id, isNotNull(readings.lat))
+    : undefined;
   const summary = await loadSummary(db, buoy, {
     lastRecordAt,
     lastFixAt: lastFix?.ts ?? lastRecordAt,

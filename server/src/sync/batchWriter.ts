@@ -1,18 +1,24 @@
-import type { DownloadedFile } from "@/sync/fileReader";
+import type { DownloadedFile, ParsedDownload } from "@/sync/fileReader";
 
 const MAX_BATCH_BYTES = 256 * 1024;
 const MAX_BATCH_DELAY_MS = 500;
 
-/** Groups downloaded files into batches and writes one batch while the next one downloads. */
+type BatchStages = {
+  parseBatch: (files: DownloadedFile[]) => Promise<ParsedDownload[]>;
+  writeBatch: (files: ParsedDownload[]) => Promise<void>;
+};
+
+/** Groups downloaded files into batches. While one batch is written, the next one is parsed. */
 export class BatchWriter {
   private files: DownloadedFile[] = [];
   private byteCount = 0;
   private flushTimer: NodeJS.Timeout | undefined;
+  private lastWriteStart: Promise<unknown> = Promise.resolve();
   /** Stays rejected after a failed write, so that every later `flush` rejects too. */
   private lastWrite = Promise.resolve();
   private hasFailed = false;
 
-  constructor(private readonly writeBatch: (files: DownloadedFile[]) => Promise<void>) {}
+  constructor(private readonly stages: BatchStages) {}
 
   /** Waits while the database is a full batch behind, which bounds memory use. */
   async add(file: DownloadedFile): Promise<void> {
@@ -39,7 +45,10 @@ export class BatchWriter {
     this.byteCount = 0;
     if (files.length === 0) return;
 
-    this.lastWrite = this.lastWrite.then(() => this.writeBatch(files));
+    const parsing = this.lastWriteStart.then(() => this.stages.parseBatch(files));
+    const writeStart = Promise.all([parsing, this.lastWrite]);
+    this.lastWriteStart = writeStart;
+    this.lastWrite = writeStart.then(([parsedFiles]) => this.stages.writeBatch(parsedFiles));
     this.lastWrite.catch(() => (this.hasFailed = true));
   }
 }

@@ -1,4 +1,3 @@
-import { groupBy } from "es-toolkit";
 import type { ReadingRow } from "@/db/schema";
 import { COLUMN_NAMES, COLUMNS } from "@/parameters";
 import { compareFilePaths } from "@/parser/fileName";
@@ -20,6 +19,16 @@ function describeDifferences(supersededRow: ReadingRow, winningRow: ReadingRow):
   }).join("\n");
 }
 
+function groupByTime(rows: ReadingRow[]): Map<number, ReadingRow[]> {
+  const rowsByTime = new Map<number, ReadingRow[]>();
+  for (const row of rows) {
+    const group = rowsByTime.get(row.ts.getTime());
+    if (group) group.push(row);
+    else rowsByTime.set(row.ts.getTime(), [row]);
+  }
+  return rowsByTime;
+}
+
 /**
  * Chooses one row of a buoy per timestamp: the later file name, then the later line. A stored row
  * does not compete when its file has been read again.
@@ -32,8 +41,8 @@ export function resolveDuplicates(
   const rowsToStore: ReadingRow[] = [];
   const conflicts: Conflict[] = [];
 
-  for (const [time, rows] of Object.entries(groupBy(incomingRows, (row) => row.ts.getTime()))) {
-    const storedRow = storedRowsByTime.get(Number(time));
+  for (const [time, rows] of groupByTime(incomingRows)) {
+    const storedRow = storedRowsByTime.get(time);
     const isStoredRowCurrent =
       storedRow !== undefined && rows.every((row) => row.sourceFile !== storedRow.sourceFile);
     const candidates = isStoredRowCurrent ? [...rows, storedRow] : rows;

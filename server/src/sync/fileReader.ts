@@ -25,13 +25,17 @@ export async function downloadPendingFile(
   return { listing: file, modifiedAt: time.date, bytes };
 }
 
-export function parseDownload(
-  { listing, modifiedAt, bytes }: DownloadedFile,
+export async function parseDownloads(
+  files: DownloadedFile[],
   utcOffsetMin: number,
   now: Date,
-): ParsedDownload {
-  const content = bytes
-    ? parseLoggerFile(bytes, { fileDateMs: listing.dateMs, utcOffsetMin, now })
-    : OVERSIZED_FILE;
-  return { listing, modifiedAt, content };
+): Promise<ParsedDownload[]> {
+  const parsedFiles: ParsedDownload[] = [];
+  for (const { listing, modifiedAt, bytes } of files) {
+    const content = bytes
+      ? await parseLoggerFile(bytes, { fileDateMs: listing.dateMs, utcOffsetMin, now })
+      : OVERSIZED_FILE;
+    parsedFiles.push({ listing, modifiedAt, content });
+  }
+  return parsedFiles;
 }

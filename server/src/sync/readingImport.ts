@@ -4,6 +4,7 @@ import { uniqBy } from "es-toolkit";
 import { insertRows, matchAny } from "@/db/bulk";
 import type { Database } from "@/db/client";
 import {
+  matchReadings,
   readings,
   systemStartEvents,
   type BuoyRow,
@@ -52,6 +53,21 @@ function getEnclosingRange(times: Date[]): TimeRange {
   };
 }
 
+async function loadStoredRows(db: Database, buoyId: string, times: Date[], range: TimeRange) {
+  // New files rarely overlap stored readings, and one range is cheaper to look up than `times`.
+  const [firstRow] = await db
+    .select({ ts: readings.ts })
+    .from(readings)
+    .where(matchReadings(buoyId, range))
+    .orderBy(readings.ts)
+    .limit(1);
+  if (!firstRow) return [];
+  return db
+    .select()
+    .from(readings)
+    .where(and(eq(readings.buoyId, buoyId), matchAny(readings.ts, times)));
+}
+
 /** Stores the rows of one buoy's `files` and refreshes the buoy's derived columns. */
 export async function importReadings(
   db: Database,
@@ -72,10 +88,7 @@ export async function importReadings(
     now,
   });
 
-  const storedRows = await db
-    .select()
-    .from(readings)
-    .where(and(eq(readings.buoyId, buoy.id), matchAny(readings.ts, incomingTimes)));
+  const storedRows = await loadStoredRows(db, buoy.id, incomingTimes, range);
   // A row of a previous offset or buoy code yields to the incoming row, whatever its file name.
   const currentRows = storedRows.filter(
     (row) =>

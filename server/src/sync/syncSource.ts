@@ -9,7 +9,7 @@ import { decryptPassword } from "@/ftp/passwords";
 import { SourceError } from "@/ftp/sourceError";
 import { importBatch } from "@/sync/batchImport";
 import { BatchWriter } from "@/sync/batchWriter";
-import { parseDownload } from "@/sync/fileReader";
+import { parseDownloads } from "@/sync/fileReader";
 import { SyncMonitor } from "@/sync/syncMonitor";
 import { storeCompletedSync, storeFailedSync } from "@/sync/syncResult";
 import { claimSource, loadScanScope } from "@/sync/syncState";
@@ -44,11 +44,12 @@ async function runSync(
   const pool = createConnectionPool(context, source);
   const scanner = new TreeScanner(pool, await loadBuoyIdsByCode(db, source.id));
   const monitor = new SyncMonitor(context, source, shutdownSignal);
-  const writer = new BatchWriter(async (files) => {
-    const now = context.getNow();
-    const parsedFiles = files.map((file) => parseDownload(file, source.utcOffsetMin, now));
-    await importBatch(db, source, parsedFiles, now);
-    monitor.importedFileCount += files.length;
+  const writer = new BatchWriter({
+    parseBatch: (files) => parseDownloads(files, source.utcOffsetMin, context.getNow()),
+    async writeBatch(files) {
+      await importBatch(db, source, files, context.getNow());
+      monitor.importedFileCount += files.length;
+    },
   });
   const run: SyncRun = { context, source, startedAt, pool, scanner, writer, monitor };
 
