@@ -1,6 +1,8 @@
 import type { DownloadedFile, ParsedDownload } from "@/sync/fileReader";
 
 const MAX_BATCH_BYTES = 256 * 1024;
+/** Parsed rows take about ten times their bytes, so a larger batch is not parsed ahead. */
+const MAX_PARSE_AHEAD_BYTES = 4 * MAX_BATCH_BYTES;
 const MAX_BATCH_DELAY_MS = 500;
 
 type BatchStages = {
@@ -38,14 +40,15 @@ export class BatchWriter {
   }
 
   private enqueueBatch(): void {
-    const { files } = this;
+    const { files, byteCount } = this;
     clearTimeout(this.flushTimer);
     this.flushTimer = undefined;
     this.files = [];
     this.byteCount = 0;
     if (files.length === 0) return;
 
-    const parsing = this.lastWriteStart.then(() => this.stages.parseBatch(files));
+    const parseStart = byteCount > MAX_PARSE_AHEAD_BYTES ? this.lastWrite : this.lastWriteStart;
+    const parsing = parseStart.then(() => this.stages.parseBatch(files));
     const writeStart = Promise.all([parsing, this.lastWrite]);
     this.lastWriteStart = writeStart;
     this.lastWrite = writeStart.then(([parsedFiles]) => this.stages.writeBatch(parsedFiles));

@@ -3,6 +3,9 @@ import { Worker } from "node:worker_threads";
 import type { Config } from "@/config";
 import type { PeriodicTask } from "@/periodicTask";
 
+/** By default, an import grows the young generation to 48 MB. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
+
 export type SyncThreadCommand = "trigger" | "stop";
 
 /** Runs the sync scheduler in a worker thread, so that parsing and importing delay no request. */
@@ -11,7 +14,7 @@ export function startSyncThread(
   config: Config,
   onSyncEnd: () => void,
 ): PeriodicTask {
-  const worker = new Worker(workerUrl, { workerData: config });
+  const worker = new Worker(workerUrl, { workerData: config, resourceLimits: RESOURCE_LIMITS });
   const sendCommand = (command: SyncThreadCommand) => worker.postMessage(command);
   worker.on("message", onSyncEnd);
   return {
