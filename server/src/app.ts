@@ -8,7 +8,7 @@ import type { ServerContext } from "@/context";
 import { RequestError } from "@/errors";
 import { createExportRouter } from "@/export/handlers";
 import { createHealthRouter } from "@/health";
-import { compressJson } from "@/http/compression";
+import { compressJsonResponses } from "@/http/compression";
 import { createErrorHandler } from "@/http/errorHandler";
 import { limitBodySize, rejectUnknownHosts, rejectWebPages, requireToken } from "@/http/guards";
 import { logRequests } from "@/http/requestLogger";
@@ -50,7 +50,7 @@ export function createApp(context: ServerContext, allowedOrigins: string[] = [])
   app.use(
     config.API_TOKEN ? requireToken(config.API_TOKEN) : rejectUnknownHosts(config.ALLOWED_HOSTS),
     limitBodySize(),
-    compressJson(),
+    compressJsonResponses(),
   );
   for (const createFeatureRouter of ROUTER_FACTORIES) app.route("/", createFeatureRouter(context));
   app.all("*", () => {

@@ -1,7 +1,7 @@
+import { createFleetCache } from "@/buoys/fleetCache";
 import {
   createBuoy,
   deleteBuoy,
-  listBuoysAsJson,
   listSystemStarts,
   setArchiveTime,
   updateBuoy,
@@ -15,17 +15,23 @@ import {
   updateBuoyRoute,
 } from "@/buoys/routes";
 import type { ServerContext } from "@/context";
+import { acceptsGzip } from "@/http/compression";
 import { revalidateWithEtag } from "@/http/etag";
 import { createRouter } from "@/http/router";
 
 export function createBuoysRouter(context: ServerContext) {
   const { db, getNow, wakeSyncScheduler, wakeAlertScheduler } = context;
+  const getEncodedFleet = createFleetCache(db);
   const router = createRouter();
   router.get(listBuoysRoute.path, revalidateWithEtag());
   return router
-    .openapi(listBuoysRoute, async (c) =>
-      c.body(await listBuoysAsJson(db), 200, { "Content-Type": "application/json" }),
-    )
+    .openapi(listBuoysRoute, async (c) => {
+      const { json, gzippedJson, etag } = await getEncodedFleet();
+      const headers = { "Content-Type": "application/json", ETag: etag };
+      return acceptsGzip(c)
+        ? c.body(gzippedJson, 200, { ...headers, "Content-Encoding": "gzip" })
+        : c.body(json, 200, headers);
+    })
     .openapi(createBuoyRoute, async (c) => {
       const buoy = await createBuoy(db, { ...c.req.valid("json"), createdAt: getNow() });
       wakeSyncScheduler();

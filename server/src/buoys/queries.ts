@@ -1,5 +1,4 @@
 import { desc, eq, getTableColumns, sql } from "drizzle-orm";
-import { mapValues } from "es-toolkit";
 import type { Buoy, BuoyInput } from "@/buoys/schemas";
 import { getOnlyRow, getViolatedConstraint, type Database } from "@/db/client";
 import {
@@ -12,7 +11,6 @@ import {
   type BuoyRow,
 } from "@/db/schema";
 import { requestSync } from "@/db/syncRequests";
-import { formatInstant } from "@/db/times";
 import { FieldError, NotFoundError } from "@/errors";
 import { refreshBuoyState } from "@/summaries/refresh";
 import { EMPTY_SUMMARY } from "@/summaries/summary";
@@ -38,30 +36,6 @@ function rethrowAsFieldError(error: unknown): never {
     default:
       throw error;
   }
-}
-
-/** The JSON text of `{ ...first, ...second }`. Neither object may be empty. */
-function mergeJsonObjects(firstJson: string, secondJson: string): string {
-  return `${firstJson.slice(0, -1)},${secondJson.slice(1)}`;
-}
-
-/**
- * Returns the JSON text of every buoy, as `serializeBuoy` would. The stored summaries are most of
- * that text, so they are not decoded and encoded again.
- */
-export async function listBuoysAsJson(db: Database): Promise<string> {
-  const { summary, ...columns } = getTableColumns(buoys);
-  const fields = mapValues(columns, (column) =>
-    column.dataType === "date" ? formatInstant(column) : column,
-  );
-  const rows = await db
-    .select({ ...fields, summaryJson: sql<string | null>`${summary}::text` })
-    .from(buoys)
-    .orderBy(buoys.code);
-  const buoyTexts = rows.map(({ summaryJson, ...row }) =>
-    mergeJsonObjects(JSON.stringify(row), summaryJson ?? JSON.stringify(EMPTY_SUMMARY)),
-  );
-  return `[${buoyTexts.join()}]`;
 }
 
 export async function getBuoyRow(db: Database, id: string): Promise<BuoyRow> {

@@ -11,25 +11,26 @@ export function acceptsGzip(c: Context): boolean {
   return accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "" }) === "gzip";
 }
 
-/**
- * Compresses a JSON body in one call, which takes less time than serializing it. Hono's `compress`
- * streams every body through the thread pool, which adds about 5 ms to each request.
- */
-export function compressJson(): MiddlewareHandler {
+/** Blocks the thread, for less time than serializing `json` did. */
+export function gzipJson(json: Uint8Array): Uint8Array<ArrayBuffer> {
+  return gzipSync(json, { level: JSON_GZIP_LEVEL });
+}
+
+/** Hono's `compress` streams every body through the thread pool, which delays each request. */
+export function compressJsonResponses(): MiddlewareHandler {
   return async (c, next) => {
     await next();
+    c.res.headers.append("Vary", "Accept-Encoding");
     const { status, headers } = c.res;
-    headers.append("Vary", "Accept-Encoding");
-    if (headers.get("Content-Type") !== "application/json" || !acceptsGzip(c)) return;
+    const isPlainJson =
+      headers.get("Content-Type") === "application/json" && !headers.has("Content-Encoding");
+    if (!isPlainJson || !acceptsGzip(c)) return;
 
-    let body: Uint8Array = new Uint8Array(await c.res.arrayBuffer());
-    if (body.length >= MIN_COMPRESSIBLE_BYTES) {
-      body = gzipSync(body, { level: JSON_GZIP_LEVEL });
-      c.res.headers.set("Content-Encoding", "gzip");
-    }
-    const response = new Response(body, { status, headers: c.res.headers });
+    const json = new Uint8Array(await c.res.arrayBuffer());
+    const isCompressible = json.length >= MIN_COMPRESSIBLE_BYTES;
     // Without the reset, Hono converts the new body to a stream to merge the previous headers.
     c.res = undefined;
-    c.res = response;
+    c.res = new Response(isCompressible ? gzipJson(json) : json, { status, headers });
+    if (isCompressible) c.res.headers.set("Content-Encoding", "gzip");
   };
 }

@@ -84,3 +84,9 @@ test("lists a buoy with readings as an update returns it", async ({ server, ftp,
   const { body: updatedBuoy } = await server.sendRequest("PUT", `/buoys/${buoy.id}`, input);
   expect(await server.getBody("/buoys")).toEqual([updatedBuoy]);
 });
+
+test("lists a change that another replica made", async ({ server, createServer, buoy }) => {
+  await server.getBody("/buoys");
+  await createServer().sendRequest("PUT", `/buoys/${buoy.id}`, { ...buoy, name: "Tangier" });
+  expect((await server.getBuoy(buoy)).name).toBe("Tangier");
+});
