@@ -7,9 +7,12 @@ import { gzipJson } from "@/http/compression";
 import { computeEtag } from "@/http/etag";
 import { EMPTY_SUMMARY } from "@/summaries/summary";
 
+/** Null without buoys. */
+type FleetVersion = string | null;
+
 /** The body of `GET /buoys`. */
 type EncodedFleet = {
-  version: string | null;
+  version: FleetVersion;
   json: Uint8Array<ArrayBuffer>;
   gzippedJson: Uint8Array<ArrayBuffer>;
   etag: string;
@@ -18,8 +21,8 @@ type EncodedFleet = {
 /** `xmin` is the transaction that last wrote a row, so a change by any replica changes this hash. */
 const VERSION_QUERY = sql`select md5(string_agg(id || xmin::text, ',' order by id)) as version from buoys`;
 
-async function loadFleetVersion(db: Database): Promise<string | null> {
-  const { rows } = await db.execute<{ version: string | null }>(VERSION_QUERY);
+async function loadFleetVersion(db: Database): Promise<FleetVersion> {
+  const { rows } = await db.execute<{ version: FleetVersion }>(VERSION_QUERY);
   return getOnlyRow(rows).version;
 }
 
@@ -37,6 +40,7 @@ async function loadEncodedFleet(db: Database): Promise<EncodedFleet> {
         column.dataType === "date" ? formatInstant(column) : column,
       ),
       summaryJson: sql<string | null>`${summary}::text`,
+      // In the same statement, so that it is the version of exactly these rows.
       version: sql<string>`(${VERSION_QUERY})`,
     })
     .from(buoys)
@@ -54,12 +58,19 @@ async function loadEncodedFleet(db: Database): Promise<EncodedFleet> {
   };
 }
 
-/** Returns a function that gets the current fleet, and encodes it only after a buoy has changed. */
+/** Returns a function that gets the current fleet, and encodes it once per version. */
 export function createFleetCache(db: Database): () => Promise<EncodedFleet> {
   let cachedFleet: EncodedFleet | undefined;
+  const pendingLoads = new Map<FleetVersion, Promise<EncodedFleet>>();
+
   return async () => {
     const version = await loadFleetVersion(db);
-    if (cachedFleet?.version !== version) cachedFleet = await loadEncodedFleet(db);
+    if (cachedFleet?.version === version) return cachedFleet;
+
+    const load =
+      pendingLoads.get(version) ?? loadEncodedFleet(db).finally(() => pendingLoads.delete(version));
+    pendingLoads.set(version, load);
+    cachedFleet = await load;
     return cachedFleet;
   };
 }

@@ -1,5 +1,6 @@
-import { and, between, desc, eq, isNotNull, or, sql, type SQL } from "drizzle-orm";
-import type { Database } from "@/db/client";
+import { and, between, desc, eq, isNotNull, max, or, type SQL } from "drizzle-orm";
+import { isEqual } from "es-toolkit";
+import { getOnlyRow, type Database } from "@/db/client";
 import { buoys, matchReadings, readings, systemStartEvents, type BuoyRow } from "@/db/schema";
 import { getGapThresholdMs } from "@/series/gaps";
 import { refreshInferredStarts } from "@/summaries/inferredStarts";
@@ -35,6 +36,14 @@ async function findLastReading(db: Database, buoyId: string, condition?: SQL) {
     .orderBy(desc(readings.ts))
     .limit(1);
   return reading;
+}
+
+async function findLastStartTime(db: Database, buoyId: string): Promise<Date | null> {
+  const rows = await db
+    .select({ ts: max(systemStartEvents.ts) })
+    .from(systemStartEvents)
+    .where(eq(systemStartEvents.buoyId, buoyId));
+  return getOnlyRow(rows).ts;
 }
 
 async function loadSummary(
@@ -76,15 +85,15 @@ export async function refreshBuoyState(
     changedAt: change.range.to,
   });
 
-  await db
-    .update(buoys)
-    .set({
-      lastRecordAt,
-      lastFixAt: lastFix?.ts ?? null,
-      lastLat: lastFix?.lat ?? null,
-      lastLon: lastFix?.lon ?? null,
-      systemStartAt: sql`(select max(ts) from ${systemStartEvents} where buoy_id = ${buoy.id})`,
-      summary,
-    })
-    .where(eq(buoys.id, buoy.id));
+  const state = {
+    lastRecordAt,
+    lastFixAt: lastFix?.ts ?? null,
+    lastLat: lastFix?.lat ?? null,
+    lastLon: lastFix?.lon ?? null,
+    systemStartAt: await findLastStartTime(db, buoy.id),
+    summary,
+  };
+  // Older readings change nothing, and every update invalidates the cached `GET /buoys` response.
+  if (isEqual({ ...buoy, ...state }, buoy)) return;
+  await db.update(buoys).set(state).where(eq(buoys.id, buoy.id));
 }
