@@ -8,6 +8,6 @@ export function startServerFromSource(
 ): Promise<RunningServer> {
   return startServer(config, {
     allowedOrigins,
-    syncWorkerUrl: new URL("syncWorkerLoader.js", import.meta.url),
+    backgroundWorkerUrl: new URL("backgroundWorkerLoader.js", import.meta.url),
   });
 }

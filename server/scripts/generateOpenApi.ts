@@ -15,6 +15,7 @@ const app = createApp(
     getNow: () => new Date(),
     wakeSyncScheduler: noop,
     wakeAlertScheduler: noop,
+    startExport: noop,
   }),
 );
 

@@ -3,6 +3,7 @@ import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Config } from "@/config";
 import { createPool, type Database } from "@/db/client";
+import type { ExportJob } from "@/export/exportJob";
 import { MINUTE_MS, SECOND_MS } from "@/time";
 
 export const MAX_CONCURRENT_SYNC_COUNT = 16;
@@ -15,6 +16,8 @@ export type ContextOptions = {
   wakeSyncScheduler: () => void;
   /** Makes this replica evaluate the alerts before its next scheduled evaluation. */
   wakeAlertScheduler: () => void;
+  /** Starts writing an export to `job.destination`. */
+  startExport: (job: ExportJob) => void;
 };
 
 /** The dependencies of every operation. */

@@ -5,7 +5,7 @@ import { startServer } from "@/server";
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);
   const server = await startServer(config, {
-    syncWorkerUrl: new URL("syncWorker.js", import.meta.url),
+    backgroundWorkerUrl: new URL("backgroundWorker.js", import.meta.url),
   });
   await waitForShutdownSignal();
   await server.stop();

@@ -4,18 +4,18 @@ import type { AddressInfo } from "node:net";
 import { getRequestListener } from "@hono/node-server";
 import { startAlertScheduler } from "@/alerts/scheduler";
 import { createApp } from "@/app";
+import { startBackgroundThread } from "@/backgroundThread";
 import type { Config } from "@/config";
 import { createContext } from "@/context";
 import { createLogger } from "@/logger";
 import { assertMigrated } from "@/migrations";
-import { startSyncThread } from "@/sync/syncThread";
 import { MINUTE_MS, SECOND_MS } from "@/time";
 
 const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
 /** Frees the buffers of an export whose client has stopped reading. */
 const SOCKET_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
-type ServerOptions = { syncWorkerUrl: URL; allowedOrigins?: string[] };
+type ServerOptions = { backgroundWorkerUrl: URL; allowedOrigins?: string[] };
 
 export type RunningServer = { port: number; stop: () => Promise<void> };
 
@@ -26,10 +26,10 @@ async function closeHttpServer(server: Server): Promise<void> {
   clearTimeout(deadline);
 }
 
-/** Starts the API and the sync and alert schedulers. */
+/** Starts the API, the alert scheduler and the background thread. */
 export async function startServer(
   config: Config,
-  { syncWorkerUrl, allowedOrigins }: ServerOptions,
+  { backgroundWorkerUrl, allowedOrigins }: ServerOptions,
 ): Promise<RunningServer> {
   await assertMigrated(config.DATABASE_URL);
   const logger = createLogger(config.LOG_LEVEL);
@@ -37,8 +37,9 @@ export async function startServer(
     config,
     logger,
     getNow: () => new Date(),
-    wakeSyncScheduler: () => syncScheduler.trigger(),
+    wakeSyncScheduler: () => backgroundThread.wakeSyncScheduler(),
     wakeAlertScheduler: () => alertScheduler.trigger(),
+    startExport: (job) => backgroundThread.startExport(job),
   });
 
   const handleRequest = getRequestListener(createApp(context, allowedOrigins).fetch);
@@ -49,13 +50,19 @@ export async function startServer(
   logger.info({ host: config.HOST, port }, "Server listening");
 
   const alertScheduler = startAlertScheduler(context);
-  const syncScheduler = startSyncThread(syncWorkerUrl, config, alertScheduler.trigger);
-  syncScheduler.trigger();
+  const backgroundThread = startBackgroundThread(
+    backgroundWorkerUrl,
+    config,
+    alertScheduler.trigger,
+  );
+  backgroundThread.wakeSyncScheduler();
 
   return {
     port,
     async stop() {
-      await Promise.all([closeHttpServer(server), syncScheduler.stop(), alertScheduler.stop()]);
+      // An open export needs the background thread.
+      await closeHttpServer(server);
+      await Promise.all([backgroundThread.stop(), alertScheduler.stop()]);
       await context.closePools();
       logger.info("Server stopped");
     },

@@ -3,13 +3,14 @@ import { evaluateAlerts } from "@/alerts/evaluation";
 import { createApp } from "@/app";
 import { parseConfig } from "@/config";
 import { createContext } from "@/context";
+import { runExportJob } from "@/export/exportJob";
 import { createLogger } from "@/logger";
 import { syncSource } from "@/sync/syncSource";
 import { listDueSourceIds } from "@/sync/syncState";
 import { addMs, MINUTE_MS } from "@/time";
 import { DEV_ENCRYPTION_KEY } from "../../dev/database";
 
-export const START_TIME = new Date("2026-02-03T10:30:00Z");
+const START_TIME = new Date("2026-02-03T10:30:00Z");
 
 /** The real app on a real database, with a manual clock and no timers. */
 export class TestServer {
@@ -27,6 +28,7 @@ export class TestServer {
       getNow: () => this.now,
       wakeSyncScheduler: noop,
       wakeAlertScheduler: noop,
+      startExport: (job) => runExportJob(this.context, job),
     });
     this.db = this.context.db;
     this.app = createApp(this.context);

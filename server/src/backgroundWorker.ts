@@ -1,11 +1,12 @@
 import { parentPort, workerData } from "node:worker_threads";
+import type { BackgroundCommand } from "@/backgroundThread";
 import type { Config } from "@/config";
 import { createContext } from "@/context";
+import { runExportJob } from "@/export/exportJob";
 import { createLogger } from "@/logger";
 import { startSyncScheduler } from "@/sync/scheduler";
-import type { SyncThreadCommand } from "@/sync/syncThread";
 
-// The entry point of the thread that `startSyncThread` starts.
+// The entry point of the thread that `startBackgroundThread` starts.
 const config = workerData as Config;
 const context = createContext({
   config,
@@ -13,6 +14,7 @@ const context = createContext({
   getNow: () => new Date(),
   wakeSyncScheduler: () => scheduler.trigger(),
   wakeAlertScheduler: () => parentPort?.postMessage("syncEnded"),
+  startExport: (job) => void runExportJob(context, job),
 });
 const scheduler = startSyncScheduler(context);
 
@@ -22,7 +24,13 @@ async function stopWorker() {
   parentPort?.close();
 }
 
-parentPort?.on("message", (command: SyncThreadCommand) => {
-  if (command === "trigger") scheduler.trigger();
-  else void stopWorker();
+parentPort?.on("message", (command: BackgroundCommand) => {
+  switch (command.name) {
+    case "wakeSyncScheduler":
+      return context.wakeSyncScheduler();
+    case "startExport":
+      return context.startExport(command.job);
+    case "stop":
+      return void stopWorker();
+  }
 });
