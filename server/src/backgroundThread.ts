@@ -4,7 +4,7 @@ import type { Config } from "@/config";
 import type { ExportJob } from "@/export/exportJob";
 
 /** By default, an import or an export grows the young generation to 48 MB. */
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 24 };
 
 export type BackgroundCommand =
   { name: "wakeSyncScheduler" } | { name: "startExport"; job: ExportJob } | { name: "stop" };

@@ -1,10 +1,10 @@
 import { range } from "es-toolkit";
 import type { Database } from "@/db/client";
-import { countRows } from "@/export/queries";
-import type { ExportQuery } from "@/export/routes";
+import { countRows, type ExportSelection } from "@/export/queries";
 import { DAY_MS, getElapsedMs, type TimeRange } from "@/time";
 
-const ROWS_PER_SLICE = 5000;
+/** The buffers of a larger slice outlive the young generation, which raises the peak memory. */
+const ROWS_PER_SLICE = 4000;
 
 function splitRange({ from, to }: TimeRange, partMs: number): TimeRange[] {
   return range(from.getTime(), to.getTime() + 1, partMs).map((startMs) => ({
@@ -14,9 +14,12 @@ function splitRange({ from, to }: TimeRange, partMs: number): TimeRange[] {
 }
 
 /** Splits each week that has rows into equal time slices, of at most `ROWS_PER_SLICE` on average. */
-export async function* generateSlices(db: Database, query: ExportQuery): AsyncGenerator<TimeRange> {
-  for (const week of splitRange(query, 7 * DAY_MS)) {
-    const sliceCount = Math.ceil((await countRows(db, query.buoy, week)) / ROWS_PER_SLICE);
+export async function* generateSlices(
+  db: Database,
+  selection: ExportSelection,
+): AsyncGenerator<TimeRange> {
+  for (const week of splitRange(selection, 7 * DAY_MS)) {
+    const sliceCount = Math.ceil((await countRows(db, selection.buoyIds, week)) / ROWS_PER_SLICE);
     if (sliceCount === 0) continue;
     yield* splitRange(week, Math.ceil((getElapsedMs(week.from, week.to) + 1) / sliceCount));
   }
