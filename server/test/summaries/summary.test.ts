@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
 import { buildTimestamps, HEADER_WITHOUT_EVENT, uploadRows } from "../support/factories";
 import { test as baseTest } from "../support/fixtures";
@@ -88,4 +89,21 @@ describe("starts inferred from gaps", () => {
     });
     expect(body.systemStartAt).toBeNull();
   });
+});
+
+test("importing old readings leaves the buoy's row version unchanged", async ({
+  server,
+  ftp,
+  buoy,
+}) => {
+  const loadRowVersion = async () =>
+    (await server.db.execute(sql`select xmin from buoys where id = ${buoy.id}`)).rows;
+  uploadRows(ftp, [{ event: "START" }]);
+  await server.runSync();
+  const expectedVersion = await loadRowVersion();
+
+  uploadRows(ftp, [{ timestamp: "2026-01-30T10:00:00Z" }]);
+  await server.runSync();
+  expect(await server.getReadings(buoy)).toHaveLength(2);
+  expect(await loadRowVersion()).toEqual(expectedVersion);
 });
