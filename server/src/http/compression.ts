@@ -4,14 +4,14 @@ import { accepts } from "hono/accepts";
 
 /** A smaller body fits in one TCP segment. */
 const MIN_COMPRESSIBLE_BYTES = 1024;
-/** Takes half the time of the default level, for 5–15% more bytes. */
+/** Takes half the time of the default level, for 5–17% more bytes. */
 const JSON_GZIP_LEVEL = 4;
 
 export function acceptsGzip(c: Context): boolean {
   return accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "" }) === "gzip";
 }
 
-/** Blocks the thread, for less time than serializing `json` did. */
+/** Blocks the thread for about 10 ms per megabyte. */
 export function gzipJson(json: Uint8Array): Uint8Array<ArrayBuffer> {
   return gzipSync(json, { level: JSON_GZIP_LEVEL });
 }

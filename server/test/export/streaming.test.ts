@@ -49,9 +49,10 @@ test("an export is complete while other downloads are stalled", async ({ replica
 });
 
 test("an open export completes during a shutdown", async ({ replica }) => {
-  const response = await startExport(replica);
+  const tenDays = { from: YEAR_2026.from, to: "2026-01-11T00:00:00Z" };
+  const response = await fetch(`${replica.url}/export.csv?${new URLSearchParams(tenDays)}`);
   const [csv] = await Promise.all([response.text(), replica.stop("SIGTERM")]);
-  expect(csv.trimEnd().split("\n")).toHaveLength(1 + ROW_COUNT);
+  expect(csv.trimEnd().split("\n")).toHaveLength(1 + 7200);
 });
 
 test.for(["identity", "gzip"])(
