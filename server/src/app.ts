@@ -44,6 +44,7 @@ export function createApp(context: ServerContext, allowedOrigins: string[] = [])
   app.route("/", createHealthRouter(context));
 
   app.use(rejectWebPages(allowedOrigins));
+  // `cors` converts every response body to a stream, even when it allows no origin.
   if (allowedOrigins.length > 0) {
     app.use(cors({ origin: allowedOrigins, exposeHeaders: ["ETag"], maxAge: 600 }));
   }

@@ -9,7 +9,7 @@ const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 24 };
 export type BackgroundCommand =
   { name: "wakeSyncScheduler" } | { name: "startExport"; job: ExportJob } | { name: "stop" };
 
-/** Runs syncs and exports in a worker thread, so that they delay no other request. */
+/** Runs syncs and exports in a worker thread, so that they do not block the API's event loop. */
 export function startBackgroundThread(workerUrl: URL, config: Config, onSyncEnd: () => void) {
   const worker = new Worker(workerUrl, { workerData: config, resourceLimits: RESOURCE_LIMITS });
   const sendCommand = (command: BackgroundCommand, transferList?: WritableStream[]) =>

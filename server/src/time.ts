@@ -16,3 +16,8 @@ export function addMs(date: Date, durationMs: number): Date {
 export function getElapsedMs(from: Date, to: Date): number {
   return to.getTime() - from.getTime();
 }
+
+/** The fewest whole milliseconds with which `partCount` equal parts cover `range`. */
+export function getPartDurationMs(range: TimeRange, partCount: number): number {
+  return Math.ceil((getElapsedMs(range.from, range.to) + 1) / partCount);
+}

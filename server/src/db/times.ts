@@ -1,6 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
-/** Equals `Date.toISOString`, which takes several times as long. */
+/** The text of `Date.toISOString`, formatted by PostgreSQL instead of the API's thread. */
 export function formatInstant(timestamp: SQLWrapper): SQL<string> {
   return sql`to_char(${timestamp} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }

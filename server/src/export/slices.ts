@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import type { Database } from "@/db/client";
 import { countRows, type ExportSelection } from "@/export/queries";
-import { DAY_MS, getElapsedMs, type TimeRange } from "@/time";
+import { DAY_MS, getPartDurationMs, type TimeRange } from "@/time";
 
 /** The buffers of a larger slice outlive the young generation, which raises the peak memory. */
 const ROWS_PER_SLICE = 4000;
@@ -21,6 +21,6 @@ export async function* generateSlices(
   for (const week of splitRange(selection, 7 * DAY_MS)) {
     const sliceCount = Math.ceil((await countRows(db, selection.buoyIds, week)) / ROWS_PER_SLICE);
     if (sliceCount === 0) continue;
-    yield* splitRange(week, Math.ceil((getElapsedMs(week.from, week.to) + 1) / sliceCount));
+    yield* splitRange(week, getPartDurationMs(week, sliceCount));
   }
 }

@@ -93,7 +93,7 @@ export async function refreshBuoyState(
     systemStartAt: await findLastStartTime(db, buoy.id),
     summary,
   };
-  // Older readings change nothing, and every update invalidates the cached `GET /buoys` response.
+  // Older readings rarely change the state, and any update invalidates the `GET /buoys` cache.
   if (isEqual({ ...buoy, ...state }, buoy)) return;
   await db.update(buoys).set(state).where(eq(buoys.id, buoy.id));
 }

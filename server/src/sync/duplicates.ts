@@ -19,6 +19,7 @@ function describeDifferences(supersededRow: ReadingRow, winningRow: ReadingRow):
   }).join("\n");
 }
 
+/** es-toolkit's `groupBy` converts each time to a string key, which is slow for long files. */
 function groupByTime(rows: ReadingRow[]): Map<number, ReadingRow[]> {
   const rowsByTime = new Map<number, ReadingRow[]>();
   for (const row of rows) {

@@ -3,9 +3,9 @@ import { range, sumBy } from "es-toolkit";
 import { getOnlyRow, type Database } from "@/db/client";
 import { readings } from "@/db/schema";
 import { bindInterval, convertToEpochMs, formatInstant } from "@/db/times";
-import { addMs, getElapsedMs } from "@/time";
+import { addMs, getPartDurationMs } from "@/time";
 import { MAX_POINT_COUNT, SUM_SCALE, type Bucket } from "@/trends/downsampling";
-import { matchBucket, selectValues, type Series } from "@/trends/series";
+import { selectBucketValues, selectValues, type Series } from "@/trends/series";
 
 const BUCKET_COUNT = MAX_POINT_COUNT / 2;
 /** PostgreSQL does not parallelize the bucket query, so its parts run on separate connections. */
@@ -14,7 +14,7 @@ const BUCKETS_PER_PARTITION = BUCKET_COUNT / PARTITION_COUNT;
 
 const SCALED_VALUE = sql`(value * ${SUM_SCALE})::bigint`;
 
-/** One JSON array decodes several times faster than its elements do as rows. */
+/** One JSON array decodes faster than its elements do as rows. */
 async function queryBuckets(db: Database, bucketQuery: SQL): Promise<Bucket[]> {
   const { rows } = await db.execute<{ buckets: Bucket[] | null }>(sql`
     select json_agg(formatted_bucket) as buckets
@@ -41,9 +41,8 @@ function loadSingleValueBuckets(db: Database, series: Series): Promise<Bucket[]>
 }
 
 function loadPartition(db: Database, series: Series, partitionIndex: number): Promise<Bucket[]> {
-  const { from, to } = series.extent;
-  const bucketMs = Math.ceil((getElapsedMs(from, to) + 1) / BUCKET_COUNT);
-  const firstStart = addMs(from, partitionIndex * BUCKETS_PER_PARTITION * bucketMs);
+  const bucketMs = getPartDurationMs(series.extent, BUCKET_COUNT);
+  const firstStart = addMs(series.extent.from, partitionIndex * BUCKETS_PER_PARTITION * bucketMs);
   const lastStart = addMs(firstStart, (BUCKETS_PER_PARTITION - 1) * bucketMs);
   return queryBuckets(
     db,
@@ -55,7 +54,7 @@ function loadPartition(db: Database, series: Series, partitionIndex: number): Pr
       lateral (
         select count(*)::int, sum(${SCALED_VALUE}) as scaled_sum, min(value), max(value),
           array_agg(value) as numbers, array_agg(ts) as times
-        from (${selectValues(series, matchBucket(series, sql`start`, bucketMs))}) as bucket_values
+        from (${selectBucketValues(series, sql`start`, bucketMs)}) as bucket_values
       ) as aggregates
       where count > 0`,
   );

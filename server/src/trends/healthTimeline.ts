@@ -2,9 +2,9 @@ import { sql } from "drizzle-orm";
 import { sumBy, uniq } from "es-toolkit";
 import type { Database } from "@/db/client";
 import { bindInterval, convertToEpochMs } from "@/db/times";
-import { getElapsedMs } from "@/time";
+import { getElapsedMs, getPartDurationMs } from "@/time";
 import type { HealthTimeline, SeriesQuery } from "@/trends/schemas";
-import { loadSeries, matchBucket, selectValues, type Series } from "@/trends/series";
+import { loadSeries, selectBucketValues, type Series } from "@/trends/series";
 
 const MAX_CODE_COUNT = 20;
 const BUCKET_COUNT = 500;
@@ -40,14 +40,14 @@ function mergeSpans(buckets: CodeBucket[], gapThresholdMs: number): Span[] {
 /** Returns the buckets of the most frequent codes, by descending frequency and then by time. */
 async function loadCodeBuckets(db: Database, series: Series): Promise<CodeBucket[]> {
   const { from, to } = series.extent;
-  const bucketMs = Math.ceil((getElapsedMs(from, to) + 1) / BUCKET_COUNT);
+  const bucketMs = getPartDurationMs(series.extent, BUCKET_COUNT);
   const { rows } = await db.execute<CodeBucket>(sql`
     with buckets as (
       select aggregates.*, dense_rank() over (order by start)::int as rank
       from generate_series(${from}::timestamptz, ${to}, ${bindInterval(bucketMs)}) as start,
       lateral (
         select value as code, count(*)::int, min(ts) as first_ts, max(ts) as last_ts
-        from (${selectValues(series, matchBucket(series, sql`start`, bucketMs))}) as bucket_values
+        from (${selectBucketValues(series, sql`start`, bucketMs)}) as bucket_values
         group by value
       ) as aggregates
     ), frequent_codes as (

@@ -108,7 +108,7 @@ export function selectValues({ buoyId, column, isIncluded }: Series, isInPeriod:
 }
 
 /** In a lateral subquery, reads each bucket with its own index range scan, without sorting. */
-export function matchBucket({ extent }: Series, start: SQL, bucketMs: number): SQL {
-  const end = sql`least(${start} + ${bindInterval(bucketMs)}, ${addMs(extent.to, 1)})`;
-  return sql`ts >= ${start} and ts < ${end}`;
+export function selectBucketValues(series: Series, start: SQL, bucketMs: number): SQL {
+  const end = sql`least(${start} + ${bindInterval(bucketMs)}, ${addMs(series.extent.to, 1)})`;
+  return selectValues(series, sql`ts >= ${start} and ts < ${end}`);
 }
